@@ -1,0 +1,73 @@
+import { getFieldErrors } from "@tests/support/validation";
+import {
+  changeBranch,
+  changeEnlistDate,
+  changeLeaveAllowance,
+  changePreset,
+  changeTermDays,
+  createProfileDraft,
+  createProfileDraftSchema,
+} from "./profile-draft";
+
+const draft = createProfileDraft("2027-01-08");
+
+describe("prefill", () => {
+  it.each([
+    ["army", "273", "15"],
+    ["navy", "365", "18"],
+    ["air", "365", "18"],
+  ])("gives %s termDays %s and leaveAllowanceDays %s", (branch, termDays, leaveAllowanceDays) => {
+    expect(changeBranch(draft, branch)).toMatchObject({ termDays, leaveAllowanceDays });
+  });
+
+  it("recomputes a preset for a new enlistment date", () => {
+    expect(changeEnlistDate(changePreset(draft, 9), "2027-05-20").termDays).toBe("276");
+  });
+
+  it("keeps a chosen preset when the branch changes", () => {
+    expect(changeBranch(changePreset(draft, 6), "navy").termDays).toBe("181");
+  });
+
+  it("keeps typed termDays when the enlistment date changes", () => {
+    expect(changeEnlistDate(changeTermDays(draft, "273"), "2027-05-20").termDays).toBe("273");
+  });
+
+  it("keeps typed termDays when the branch changes", () => {
+    expect(changeBranch(changeTermDays(draft, "270"), "navy").termDays).toBe("270");
+  });
+
+  it("takes the allowance from the preset nearest to typed termDays", () => {
+    expect(changeTermDays(draft, "170").leaveAllowanceDays).toBe("9");
+  });
+
+  it("keeps a typed allowance when the preset changes", () => {
+    expect(changePreset(changeLeaveAllowance(draft, "20"), 3).leaveAllowanceDays).toBe("20");
+  });
+});
+
+describe("createProfileDraftSchema", () => {
+  const schema = createProfileDraftSchema("2027-01-08");
+
+  it.each([
+    ["enlistDate", "1999-12-31", "enlistDateTooEarly"],
+    ["enlistDate", "2028-01-09", "enlistDateTooLate"],
+    ["termDays", "0", "termDaysOutOfRange"],
+    ["termDays", "1001", "termDaysOutOfRange"],
+    ["termDays", "27.5", "termDaysOutOfRange"],
+    ["termDays", "1e2", "termDaysOutOfRange"],
+    ["leaveAllowanceDays", "", "leaveAllowanceOutOfRange"],
+    ["leaveAllowanceDays", "201", "leaveAllowanceOutOfRange"],
+    ["name", "x".repeat(101), "shortTextTooLong"],
+  ])("rejects %s %j with %s", (field, value, code) => {
+    expect(getFieldErrors(schema, { ...draft, [field]: value })).toEqual({ [field]: code });
+  });
+
+  it.each([
+    ["enlistDate", "2028-01-08", "2028-01-08"],
+    ["termDays", " 1000 ", 1000],
+    ["leaveAllowanceDays", "0", 0],
+    ["name", "  ", null],
+  ])("parses %s %j as %j", (field, value, expected) => {
+    expect(schema.parse({ ...draft, [field]: value })[field]).toBe(expected);
+  });
+});
