@@ -1,0 +1,48 @@
+import { randomUUID } from "expo-crypto";
+import type { IsoTimestamp } from "@/domain/dates";
+import { BUILT_IN_ENTRY_TYPES } from "@/domain/entry-type";
+import type { ProfileInput } from "@/domain/profile";
+import type { ServiceRecord } from "@/domain/service-record";
+import type { SqlExecutor } from "./database";
+import { insertEntries } from "./entry-repository";
+import { insertEntryTypes } from "./entry-type-repository";
+import { insertNotes } from "./note-repository";
+import { insertProfile } from "./profile-repository";
+
+// Each function here writes several tables, so its caller must provide a transaction.
+
+async function insertServiceRecord(sql: SqlExecutor, record: ServiceRecord): Promise<void> {
+  await insertProfile(sql, record.profile);
+  await insertEntryTypes(sql, record.entryTypes);
+  await insertEntries(sql, record.entries);
+  await insertNotes(sql, record.notes);
+}
+
+/** Stores a new profile with the built-in entry types. Fails if a profile exists. */
+export function createServiceRecord(
+  sql: SqlExecutor,
+  input: ProfileInput,
+  disclaimerAcceptedAt: IsoTimestamp,
+): Promise<void> {
+  const createdAt = new Date().toISOString();
+  return insertServiceRecord(sql, {
+    profile: { ...input, id: randomUUID(), disclaimerAcceptedAt, createdAt },
+    entryTypes: BUILT_IN_ENTRY_TYPES,
+    entries: [],
+    notes: [],
+  });
+}
+
+export function deleteServiceRecord(sql: SqlExecutor): Promise<void> {
+  return sql.execAsync(`
+    DELETE FROM entries;
+    DELETE FROM entryTypes;
+    DELETE FROM notes;
+    DELETE FROM profile;
+  `);
+}
+
+export async function replaceServiceRecord(sql: SqlExecutor, record: ServiceRecord): Promise<void> {
+  await deleteServiceRecord(sql);
+  await insertServiceRecord(sql, record);
+}

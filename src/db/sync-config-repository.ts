@@ -1,0 +1,23 @@
+import type { SyncConfig } from "@/domain/sync-config";
+import type { SqlExecutor } from "./database";
+import { selectOneRow, type SqlRow } from "./statements";
+
+const COLUMNS = [
+  "googleAccountEmail",
+  "calendarId",
+  "calendarName",
+  "lastCalendarId",
+  "autoSync",
+  "isCleanupPending",
+  "lastSyncAt",
+  "lastError",
+] as const;
+
+export async function getSyncConfig(sql: SqlExecutor): Promise<SyncConfig> {
+  const row = await selectOneRow<SqlRow<SyncConfig>>(
+    sql,
+    `SELECT ${COLUMNS.join(", ")} FROM syncConfig`,
+    [],
+  );
+  return { ...row, autoSync: row.autoSync === 1, isCleanupPending: row.isCleanupPending === 1 };
+}
