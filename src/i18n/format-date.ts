@@ -1,0 +1,72 @@
+import { format, parseISO } from "date-fns";
+import { el } from "date-fns/locale/el";
+import { enGB } from "date-fns/locale/en-GB";
+import {
+  countDaysBetween,
+  MINUTES_PER_HOUR,
+  toIsoMonth,
+  type IsoDate,
+  type IsoMonth,
+} from "@/domain/dates";
+import { i18n } from "./i18n";
+
+// These functions read the active language. A component that calls one must also call
+// `useTranslation`, so that it renders again when the language changes.
+
+// In Greek, `LLLL` is the nominative (Ιανουάριος) and `MMMM` the genitive (Ιανουαρίου).
+const DATE_PATTERNS = {
+  day: "d",
+  dayMonth: "d MMM",
+  dayMonthYear: "d MMM yyyy",
+  weekdayInitial: "EEEEE",
+  weekdayDayMonth: "EEE d MMM",
+  weekdayDayMonthYear: "EEE d MMM yyyy",
+  longWeekdayDayMonth: "EEEE d MMMM",
+  longDayMonthYear: "d MMMM yyyy",
+  month: "LLLL",
+  monthYear: "LLLL yyyy",
+  shortMonth: "LLL",
+  shortMonthYear: "LLL yyyy",
+  year: "yyyy",
+} as const;
+
+export type DatePattern = keyof typeof DATE_PATTERNS;
+
+export function formatDate(date: IsoDate | IsoMonth, pattern: DatePattern): string {
+  const locale = i18n.language === "el" ? el : enGB;
+  return format(parseISO(date), DATE_PATTERNS[pattern], { locale });
+}
+
+/** Returns "18 Jan", "18–22 Jan", "25 Mar – 5 Apr" or "20 Dec 2026 – 3 Feb 2027". */
+export function formatDateRange(startDate: IsoDate, endDate: IsoDate): string {
+  if (startDate === endDate) {
+    return formatDate(startDate, "dayMonth");
+  }
+  if (toIsoMonth(startDate) === toIsoMonth(endDate)) {
+    return `${formatDate(startDate, "day")}–${formatDate(endDate, "dayMonth")}`;
+  }
+  const isInOneYear = formatDate(startDate, "year") === formatDate(endDate, "year");
+  const pattern = isInOneYear ? "dayMonth" : "dayMonthYear";
+  return `${formatDate(startDate, pattern)} – ${formatDate(endDate, pattern)}`;
+}
+
+/** Returns "Today", "Tomorrow" or "In 5 days". `date` must not precede `today`. */
+export function formatDaysUntil(date: IsoDate, today: IsoDate): string {
+  const dayCount = countDaysBetween(today, date);
+  if (dayCount === 0) {
+    return i18n.t("common.today");
+  }
+  return dayCount === 1 ? i18n.t("common.tomorrow") : i18n.t("common.inDays", { count: dayCount });
+}
+
+/** Returns "45 min", "2 h" or "2 h 30 min". */
+export function formatDuration(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
+  const hoursText = i18n.t("common.durationHours", { hours });
+  const minutesText = i18n.t("common.durationMinutes", { minutes });
+  if (minutes === 0) {
+    return hoursText;
+  }
+  return hours === 0 ? minutesText : `${hoursText} ${minutesText}`;
+}

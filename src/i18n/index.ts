@@ -1,0 +1,3 @@
+export * from "./format-date";
+export * from "./format-text";
+export * from "./i18n";
