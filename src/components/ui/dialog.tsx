@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { Modal, ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { overlayColors, radius, spacing } from "@/theme";
+import { AppText } from "./app-text";
+import { Card } from "./card";
+
+type Props = {
+  title: string;
+  /** Shown above the title. */
+  leading?: ReactNode;
+  /** Handles Android's back button. A tap outside does not dismiss, so it loses no input. */
+  onDismiss: () => void;
+  children: ReactNode;
+};
+
+/** A modal dialog that is visible for as long as it is mounted. */
+export function Dialog({ title, leading, onDismiss, children }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingVertical: insets.top + spacing.lg }]}
+        >
+          <Card style={styles.card}>
+            {leading}
+            <AppText role="heading" variant="section">
+              {title}
+            </AppText>
+            {children}
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: overlayColors.backdrop },
+  content: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: spacing.lg,
+  },
+  card: {
+    width: "100%",
+    maxWidth: 400,
+    gap: spacing.md,
+    padding: spacing.xl,
+    borderRadius: radius.hero,
+  },
+});

@@ -1,0 +1,41 @@
+import { notifyManager, QueryClient } from "@tanstack/react-query";
+import type { Database } from "@/db/database";
+import { listEntries } from "@/db/entry-repository";
+import { listEntryTypes } from "@/db/entry-type-repository";
+import { listNotes } from "@/db/note-repository";
+import { findProfile } from "@/db/profile-repository";
+import { getSyncConfig } from "@/db/sync-config-repository";
+import { queryKeys } from "./query-keys";
+
+export function createQueryClient(): QueryClient {
+  // The default `networkMode` pauses while offline, which would block local reads and writes.
+  const sharedOptions = { networkMode: "always", retry: false, gcTime: Infinity } as const;
+  return new QueryClient({
+    defaultOptions: {
+      // Structural sharing compares arrays by index, so one insertion would copy every later entry.
+      queries: { ...sharedOptions, staleTime: Infinity, structuralSharing: false },
+      mutations: sharedOptions,
+    },
+  });
+}
+
+/**
+ * Fills the cache from one snapshot of the database and notifies in one batch, so that no render
+ * sees the entries of one record with the types of another.
+ */
+export async function loadStoredData(queryClient: QueryClient, database: Database): Promise<void> {
+  const data = await database.runTransaction(async (sql) => ({
+    profile: await findProfile(sql),
+    entries: await listEntries(sql),
+    entryTypes: await listEntryTypes(sql),
+    notes: await listNotes(sql),
+    syncConfig: await getSyncConfig(sql),
+  }));
+  notifyManager.batch(() => {
+    queryClient.setQueryData(queryKeys.profile, data.profile);
+    queryClient.setQueryData(queryKeys.entries, data.entries);
+    queryClient.setQueryData(queryKeys.entryTypes, data.entryTypes);
+    queryClient.setQueryData(queryKeys.notes, data.notes);
+    queryClient.setQueryData(queryKeys.syncConfig, data.syncConfig);
+  });
+}

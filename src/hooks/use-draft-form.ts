@@ -1,0 +1,83 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef, useState } from "react";
+import {
+  useForm,
+  useWatch,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+} from "react-hook-form";
+import type { z } from "zod";
+import { formatValidationMessage } from "@/i18n";
+
+export type SaveStatus = "idle" | "saving" | "saved" | "failed";
+
+type Options<Draft, Output> = {
+  schema: z.ZodType<Output, Draft>;
+  initialDraft: DefaultValues<Draft> & Draft;
+  /** Runs before `saveOutput`. Resolving with `false` cancels the submission. */
+  confirmSave?: (output: Output) => Promise<boolean>;
+  saveOutput: (output: Output) => Promise<void>;
+};
+
+export type DraftForm<Draft extends FieldValues> = {
+  draft: Draft;
+  isDirty: boolean;
+  hasErrors: boolean;
+  saveStatus: SaveStatus;
+  /** Returns the translated validation message of `field`. */
+  getError: (field: Path<Draft>) => string | undefined;
+  updateDraft: (changes: Partial<Draft>) => void;
+  submitDraft: () => Promise<void>;
+};
+
+/** A form that validates on every change, keeps its draft when a save fails, and saves only once. */
+export function useDraftForm<Draft extends FieldValues, Output>(
+  options: Options<Draft, Output>,
+): DraftForm<Draft> {
+  const { schema, initialDraft, confirmSave, saveOutput } = options;
+  const form = useForm<Draft, unknown, Output>({
+    defaultValues: initialDraft,
+    resolver: zodResolver(schema),
+  });
+  const draft = useWatch({ control: form.control, compute: (values: Draft) => values });
+  const [saveStatus, setSaveStatus] = useState<SaveStatus>("idle");
+  // State updates too late to block the second tap of a double tap.
+  const isLocked = useRef(false);
+
+  async function saveOnce(output: Output): Promise<void> {
+    if (isLocked.current) {
+      return;
+    }
+    isLocked.current = true;
+    if (confirmSave && !(await confirmSave(output))) {
+      isLocked.current = false;
+      return;
+    }
+    setSaveStatus("saving");
+    try {
+      await saveOutput(output);
+      setSaveStatus("saved");
+    } catch {
+      isLocked.current = false;
+      setSaveStatus("failed");
+    }
+  }
+
+  return {
+    draft,
+    isDirty: form.formState.isDirty,
+    hasErrors: Object.keys(form.formState.errors).length > 0,
+    saveStatus,
+    getError(field) {
+      const message = form.getFieldState(field, form.formState).error?.message;
+      return message && formatValidationMessage(message);
+    },
+    updateDraft(changes) {
+      form.setValues(changes, { shouldDirty: true });
+      // Some rules span several fields, so every change validates the whole draft.
+      void form.trigger();
+    },
+    submitDraft: () => form.handleSubmit(saveOnce)(),
+  };
+}

@@ -1,0 +1,20 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { IsoDate, IsoTimestamp } from "@/domain/dates";
+
+export type TabRoutes = {
+  Home: undefined;
+  Log: undefined;
+};
+
+export type StackRoutes = {
+  Disclaimer: undefined;
+  TermSetup: { disclaimerAcceptedAt: IsoTimestamp };
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  EntryForm: { mode: "create"; date?: IsoDate } | { mode: "edit" | "duplicate"; entryId: string };
+};
+
+export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Route
+>;

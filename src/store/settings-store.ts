@@ -1,0 +1,22 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+import { DEFAULT_SETTINGS, type Settings } from "@/domain/settings";
+
+export const useSettingsStore = create<Settings>()(
+  persist(() => DEFAULT_SETTINGS, {
+    name: "settings",
+    storage: createJSONStorage(() => AsyncStorage),
+    // Start-up awaits `loadSettings`, so the first frame has the stored theme and language.
+    skipHydration: true,
+  }),
+);
+
+export async function loadSettings(): Promise<void> {
+  await useSettingsStore.persist.rehydrate();
+}
+
+/** Applies `changes` at once. The promise rejects if AsyncStorage fails to store them. */
+export async function updateSettings(changes: Partial<Settings>): Promise<void> {
+  await useSettingsStore.setState(changes);
+}
