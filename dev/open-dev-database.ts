@@ -1,0 +1,49 @@
+import { openDatabaseAsync } from "expo-sqlite";
+import type { SqlExecutor } from "@/db/database";
+import { initializeDatabase } from "@/db/initialize-database";
+import { MIGRATIONS } from "@/db/migrations";
+import { replaceServiceRecord } from "@/db/service-record-repository";
+import { toIsoDate } from "@/domain/dates";
+import { BRANCHES, DEFAULT_BRANCH } from "@/domain/profile";
+import { buildScenarioRecord, isScenarioName } from "./fixtures/scenarios";
+import { getLinkParameters } from "./link-parameters";
+
+// A separate file, so that a fixture never overwrites a real record.
+const DATABASE_NAME = "reveille-dev.db";
+const DEFAULT_SEED = 1;
+
+async function openNewerDatabase(): Promise<SqlExecutor> {
+  const connection = await openDatabaseAsync(":memory:");
+  await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
+  return connection;
+}
+
+/** Opens the development database. A `scenario` link parameter replaces its record. */
+export async function openDevDatabase(): Promise<SqlExecutor> {
+  const parameters = await getLinkParameters();
+  const scenario = parameters.get("scenario");
+  if (scenario === "newer-database") {
+    return openNewerDatabase();
+  }
+  if (scenario === "unreadable-database") {
+    throw new Error(`scenario ${scenario} simulates a failure to open the database`);
+  }
+
+  const connection = await openDatabaseAsync(DATABASE_NAME);
+  if (scenario === null) {
+    return connection;
+  }
+  if (!isScenarioName(scenario)) {
+    console.error(`Unknown scenario ${scenario}; the stored record is unchanged`);
+    return connection;
+  }
+
+  const record = buildScenarioRecord(scenario, {
+    today: toIsoDate(new Date()),
+    branch: BRANCHES.find((branch) => branch === parameters.get("branch")) ?? DEFAULT_BRANCH,
+    seed: Number(parameters.get("seed") ?? DEFAULT_SEED),
+  });
+  const database = await initializeDatabase(connection);
+  await database.runTransaction((sql) => replaceServiceRecord(sql, record));
+  return connection;
+}

@@ -1,0 +1,1 @@
+export { EntryFormScreen } from "./screens/entry-form-screen";

@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { SummaryTiles } from "@/components/summary-tiles";
+import { Button, Screen, ScrollContent, Section, TitleBar } from "@/components/ui";
+import { toIsoMonth } from "@/domain/dates";
+import { getMonthlySummary } from "@/domain/stats";
+import { getTermProgress } from "@/domain/term";
+import { useToday } from "@/hooks/use-clock";
+import { useEntries, useProfile } from "@/hooks/use-stored-data";
+import { formatDate, joinDetails } from "@/i18n";
+import { useAppNavigation } from "@/navigation/use-app-navigation";
+import { layout, radius, shadows, spacing } from "@/theme";
+import { CountdownCard } from "../components/countdown-card";
+import { NextUpSection } from "../components/next-up-section";
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const profile = useProfile();
+  const entries = useEntries();
+  const today = useToday();
+  const progress = getTermProgress(profile, entries, today);
+
+  const addButton = (
+    <Button
+      icon="add"
+      label={t("entry.add")}
+      onPress={() => navigation.navigate("EntryForm", { mode: "create" })}
+      style={styles.addButton}
+    />
+  );
+
+  return (
+    <Screen hasTopInset floatingButton={addButton}>
+      <TitleBar
+        overline={joinDetails([
+          t(`profile.branches.${profile.branch}`),
+          formatDate(today, "weekdayDayMonth"),
+        ])}
+        title={t(`home.titles.${progress.phase}`, {
+          day: progress.daysServed,
+          count: progress.totalDays,
+        })}
+      />
+      <ScrollContent style={styles.content}>
+        <CountdownCard enlistDate={profile.enlistDate} progress={progress} />
+        <Section title={t("home.thisMonth")}>
+          <SummaryTiles summary={getMonthlySummary(entries, toIsoMonth(today))} />
+        </Section>
+        {progress.phase !== "over" && <NextUpSection />}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: layout.buttonHeight + spacing.xxxl },
+  addButton: { alignSelf: "flex-end", borderRadius: radius.pill, boxShadow: shadows.floating },
+});

@@ -1,0 +1,2 @@
+export { DisclaimerScreen } from "./screens/disclaimer-screen";
+export { TermSetupScreen } from "./screens/term-setup-screen";

@@ -1,0 +1,49 @@
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+
+const SETTLE_DURATION_MS = 20;
+
+/** Advances the fake timers. The default duration lets pending writes and renders finish. */
+export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  // React renders when `act` exits, and those renders can schedule further work.
+  await act(() => jest.advanceTimersByTimeAsync(1));
+}
+
+/** Presses the last match, which is the one in the topmost dialog. */
+export async function pressElement(role, name) {
+  await userEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  await advanceTime();
+}
+
+export function pressButton(name) {
+  return pressElement("button", name);
+}
+
+export function selectOption(name) {
+  return pressElement("radio", name);
+}
+
+export function toggleSwitch(name) {
+  return pressElement("switch", name);
+}
+
+export function openTab(name) {
+  // A tab has the role `button` on iOS and `tab` on Android.
+  return pressElement(/^(button|tab)$/, name);
+}
+
+export async function fillInput(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+/** Opens the date or time field with `label` and picks `value`. */
+export async function pickValue(label, value) {
+  await pressButton(new RegExp(`^${label},`));
+  await fillInput("Picker value", value);
+}
+
+/** Returns the spoken value of Home's ring, such as "270 days left, 0% served". */
+export function getCountdownLabel() {
+  return screen.getByRole("progressbar").props["aria-label"];
+}
