@@ -24,6 +24,7 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
     locale: "en-GB",
     timezoneId: "Europe/Athens",
     launchOptions: { executablePath: findChromium() },

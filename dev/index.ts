@@ -1,9 +1,4 @@
 import { registerRootComponent } from "expo";
-import { createElement } from "react";
-import { App } from "@/app/app";
-import { devServices } from "./dev-services";
-import { ConfirmationHost } from "./fakes/confirmation";
+import { DevApp } from "./dev-app";
 
-registerRootComponent(() =>
-  createElement(App, { services: devServices }, createElement(ConfirmationHost)),
-);
+registerRootComponent(DevApp);

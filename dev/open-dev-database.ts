@@ -6,7 +6,6 @@ import { replaceServiceRecord } from "@/db/service-record-repository";
 import { toIsoDate } from "@/domain/dates";
 import { BRANCHES, DEFAULT_BRANCH } from "@/domain/profile";
 import { buildScenarioRecord, isScenarioName } from "./fixtures/scenarios";
-import { getLinkParameters } from "./link-parameters";
 
 // A separate file, so that a fixture never overwrites a real record.
 const DATABASE_NAME = "reveille-dev.db";
@@ -19,8 +18,7 @@ async function openNewerDatabase(): Promise<SqlExecutor> {
 }
 
 /** Opens the development database. A `scenario` link parameter replaces its record. */
-export async function openDevDatabase(): Promise<SqlExecutor> {
-  const parameters = await getLinkParameters();
+export async function openDevDatabase(parameters: URLSearchParams): Promise<SqlExecutor> {
   const scenario = parameters.get("scenario");
   if (scenario === "newer-database") {
     return openNewerDatabase();

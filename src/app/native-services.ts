@@ -1,13 +1,16 @@
-import { openDatabaseAsync } from "expo-sqlite";
 import { Appearance } from "react-native";
 import { NativeDatePicker, NativeTimePicker } from "@/components/native-pickers";
 import type { AppServices } from "@/services/app-services";
 import { requestNativeConfirmation } from "@/services/confirmation";
+import { nativeFileService } from "@/services/native-files";
+import { nativeReminderService } from "@/services/reminders/native-reminder-service";
 
-export const nativeServices: AppServices = {
-  openDatabase: () => openDatabaseAsync("reveille.db"),
+/** The phone's services that both entry points use. */
+export const nativeServices = {
+  files: nativeFileService,
+  reminders: nativeReminderService,
   requestConfirmation: requestNativeConfirmation,
   setNativeColorScheme: (scheme) => Appearance.setColorScheme(scheme),
   DatePicker: NativeDatePicker,
   TimePicker: NativeTimePicker,
-};
+} satisfies Partial<AppServices>;

@@ -3,8 +3,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "@/components/ui";
+import { CalendarScreen } from "@/features/calendar";
 import { HomeScreen } from "@/features/home";
 import { LogScreen } from "@/features/log";
+import { MoreScreen } from "@/features/more";
+import { StatsScreen } from "@/features/stats";
 import type { TabRoutes } from "@/navigation/routes";
 import { createStyleHook, radius, shadows, spacing, typography, useTheme } from "@/theme";
 
@@ -15,6 +18,9 @@ const TAB_BAR_HEIGHT = 60;
 const TAB_ICONS = {
   Home: "home",
   Log: "reader",
+  Calendar: "calendar",
+  Stats: "stats-chart",
+  More: "grid",
 } as const satisfies Record<keyof TabRoutes, IconName>;
 
 export function TabNavigator(): ReactNode {
@@ -43,6 +49,9 @@ export function TabNavigator(): ReactNode {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Log" component={LogScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Stats" component={StatsScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );
 }

@@ -3,8 +3,8 @@ import { useCallback, useEffect, useState } from "react";
 import { finalizeDeletedEntries } from "@/db/entry-repository";
 import { DatabaseTooNewError, initializeDatabase } from "@/db/initialize-database";
 import { createQueryClient, loadStoredData } from "@/hooks/query-client";
-import type { RuntimeServices } from "@/hooks/use-services";
-import type { AppServices } from "@/services/app-services";
+import { createTaskQueue } from "@/lib/task-queue";
+import type { AppServices, RuntimeServices } from "@/services/app-services";
 import { loadSettings } from "@/store/settings-store";
 import type { FatalErrorCause } from "./fatal-error-screen";
 import { loadFonts } from "./load-fonts";
@@ -21,7 +21,11 @@ async function openStoredData(services: AppServices): Promise<StartupState> {
     await loadStoredData(queryClient, database);
     // An undo offer ends with the process. A full disk fails this write but must not block reading.
     await database.runTransaction(finalizeDeletedEntries).catch(() => undefined);
-    return { status: "ready", services: { ...services, database }, queryClient };
+    return {
+      status: "ready",
+      services: { ...services, database, taskQueue: createTaskQueue() },
+      queryClient,
+    };
   } catch (error) {
     return {
       status: "failed",

@@ -15,3 +15,11 @@ export type SyncConfig = {
   /** The error code of the last sync, or `null` if it succeeded. */
   lastError: string | null;
 };
+
+export const DISCONNECTED_CALENDAR = {
+  calendarId: null,
+  calendarName: null,
+  autoSync: false,
+  lastSyncAt: null,
+  lastError: null,
+} satisfies Partial<SyncConfig>;

@@ -1,4 +1,5 @@
 import { notifyManager, QueryClient } from "@tanstack/react-query";
+import { listBackupMeta } from "@/db/backup-meta-repository";
 import type { Database } from "@/db/database";
 import { listEntries } from "@/db/entry-repository";
 import { listEntryTypes } from "@/db/entry-type-repository";
@@ -30,6 +31,7 @@ export async function loadStoredData(queryClient: QueryClient, database: Databas
     entryTypes: await listEntryTypes(sql),
     notes: await listNotes(sql),
     syncConfig: await getSyncConfig(sql),
+    backupMeta: await listBackupMeta(sql),
   }));
   notifyManager.batch(() => {
     queryClient.setQueryData(queryKeys.profile, data.profile);
@@ -37,5 +39,6 @@ export async function loadStoredData(queryClient: QueryClient, database: Databas
     queryClient.setQueryData(queryKeys.entryTypes, data.entryTypes);
     queryClient.setQueryData(queryKeys.notes, data.notes);
     queryClient.setQueryData(queryKeys.syncConfig, data.syncConfig);
+    queryClient.setQueryData(queryKeys.backupMeta, data.backupMeta);
   });
 }

@@ -4,4 +4,10 @@ export const queryKeys = {
   entryTypes: ["entryTypes"],
   notes: ["notes"],
   syncConfig: ["syncConfig"],
+  backupMeta: ["backupMeta"],
+  /** The prefix of every query that depends on the Google session. */
+  google: ["google"],
+  googleAccount: ["google", "account"],
+  googleCalendars: ["google", "calendars"],
+  driveBackups: ["google", "backups"],
 } as const;

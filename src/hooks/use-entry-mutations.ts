@@ -6,6 +6,7 @@ import { sortNewestFirst, type Entry, type EntryInput } from "@/domain/entry";
 import type { EntryType } from "@/domain/entry-type";
 import { formatTypeLabel, i18n } from "@/i18n";
 import { deleteWithUndo } from "@/store/delete-with-undo";
+import { requestSync } from "@/store/sync-request-store";
 import { queryKeys } from "./query-keys";
 import { useServices } from "./use-services";
 
@@ -23,6 +24,7 @@ function createEntryMutations(database: Database, queryClient: QueryClient): Ent
     queryClient.setQueryData<Entry[]>(queryKeys.entries, (entries = []) =>
       sortNewestFirst([...addedEntries, ...entries.filter((entry) => entry.id !== removedId)]),
     );
+    requestSync();
   }
 
   return {
@@ -48,7 +50,10 @@ function createEntryMutations(database: Database, queryClient: QueryClient): Ent
         async restoreItem() {
           patchCache(id, [await entryRepository.undoEntryDeletion(database, id)]);
         },
-        finalizeDeletion: () => database.runTransaction(entryRepository.finalizeDeletedEntries),
+        async finalizeDeletion() {
+          await database.runTransaction(entryRepository.finalizeDeletedEntries);
+          requestSync();
+        },
       });
     },
   };

@@ -1,9 +1,5 @@
 import { createContext, useContext } from "react";
-import type { Database } from "@/db/database";
-import type { AppServices } from "@/services/app-services";
-
-/** The injected services, plus those that start-up creates. */
-export type RuntimeServices = AppServices & { database: Database };
+import type { RuntimeServices } from "@/services/app-services";
 
 export const ServicesContext = createContext<RuntimeServices | null>(null);
 

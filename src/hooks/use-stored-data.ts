@@ -1,11 +1,15 @@
 import { useSuspenseQuery, type QueryKey } from "@tanstack/react-query";
+import { listBackupMeta } from "@/db/backup-meta-repository";
 import type { SqlExecutor } from "@/db/database";
 import { listEntries } from "@/db/entry-repository";
 import { listEntryTypes } from "@/db/entry-type-repository";
+import { listNotes } from "@/db/note-repository";
 import { findProfile } from "@/db/profile-repository";
 import { getSyncConfig } from "@/db/sync-config-repository";
+import type { BackupMeta } from "@/domain/backup-meta";
 import type { Entry } from "@/domain/entry";
 import type { EntryType } from "@/domain/entry-type";
+import type { Note } from "@/domain/note";
 import type { Profile } from "@/domain/profile";
 import type { SyncConfig } from "@/domain/sync-config";
 import { queryKeys } from "./query-keys";
@@ -45,4 +49,14 @@ export function useEntryTypes(): EntryType[] {
 
 export function useSyncConfig(): SyncConfig {
   return useStoredData(queryKeys.syncConfig, getSyncConfig);
+}
+
+/** Returns the notes, most recently updated first. */
+export function useNotes(): Note[] {
+  return useStoredData(queryKeys.notes, listNotes);
+}
+
+/** Returns the cached list of Drive backups, newest first. */
+export function useBackupMeta(): BackupMeta[] {
+  return useStoredData(queryKeys.backupMeta, listBackupMeta);
 }

@@ -5,6 +5,9 @@ import type { IsoDate, IsoTimestamp } from "@/domain/dates";
 export type TabRoutes = {
   Home: undefined;
   Log: undefined;
+  Calendar: undefined;
+  Stats: undefined;
+  More: undefined;
 };
 
 export type StackRoutes = {
@@ -12,6 +15,18 @@ export type StackRoutes = {
   TermSetup: { disclaimerAcceptedAt: IsoTimestamp };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   EntryForm: { mode: "create"; date?: IsoDate } | { mode: "edit" | "duplicate"; entryId: string };
+  Notes: undefined;
+  NoteForm: { noteId?: string };
+  SoldierDetails: undefined;
+  Ranks: undefined;
+  Settings: undefined;
+  EntryTypes: undefined;
+  Reminders: undefined;
+  About: undefined;
+  CalendarSync: undefined;
+  Backup: undefined;
+  TermOverview: undefined;
+  FinalReview: undefined;
 };
 
 export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<

@@ -31,4 +31,5 @@ export * from "./segmented-control";
 export * from "./switch-row";
 export * from "./text-field";
 export * from "./title-bar";
+export * from "./titled-card";
 export * from "./touchable";

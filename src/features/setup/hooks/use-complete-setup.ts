@@ -1,8 +1,7 @@
-import { useQueryClient } from "@tanstack/react-query";
 import { createServiceRecord } from "@/db/service-record-repository";
 import type { IsoTimestamp } from "@/domain/dates";
 import type { ProfileInput } from "@/domain/profile";
-import { loadStoredData } from "@/hooks/query-client";
+import { useReloadStoredData } from "@/hooks/use-reload-stored-data";
 import { useServices } from "@/hooks/use-services";
 
 /** Stores the profile, upon which the navigator replaces setup with the tabs. */
@@ -10,10 +9,10 @@ export function useCompleteSetup(
   disclaimerAcceptedAt: IsoTimestamp,
 ): (input: ProfileInput) => Promise<void> {
   const { database } = useServices();
-  const queryClient = useQueryClient();
+  const reloadStoredData = useReloadStoredData();
 
   return async (input) => {
     await database.runTransaction((sql) => createServiceRecord(sql, input, disclaimerAcceptedAt));
-    await loadStoredData(queryClient, database);
+    await reloadStoredData();
   };
 }

@@ -2,7 +2,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EndDatePreview } from "@/components/profile-form/end-date-preview";
 import { TermFields } from "@/components/profile-form/term-fields";
-import { FormContent, SaveButton, SaveFailureNotice, Screen, TitleBar } from "@/components/ui";
+import {
+  Button,
+  FormContent,
+  SaveButton,
+  SaveFailureNotice,
+  Screen,
+  TitleBar,
+} from "@/components/ui";
 import { createProfileDraft, createProfileDraftSchema } from "@/domain/profile-draft";
 import { useToday } from "@/hooks/use-clock";
 import { useDraftForm } from "@/hooks/use-draft-form";
@@ -11,7 +18,7 @@ import { ThemeProvider, useTheme } from "@/theme";
 import { OptionalDetails } from "../components/optional-details";
 import { useCompleteSetup } from "../hooks/use-complete-setup";
 
-export function TermSetupScreen({ route }: ScreenProps<"TermSetup">): ReactNode {
+export function TermSetupScreen({ navigation, route }: ScreenProps<"TermSetup">): ReactNode {
   const { t } = useTranslation();
   const { mode } = useTheme();
   const today = useToday();
@@ -26,6 +33,12 @@ export function TermSetupScreen({ route }: ScreenProps<"TermSetup">): ReactNode 
     <>
       <SaveFailureNotice form={form} />
       <SaveButton form={form} label={t("setup.start")} />
+      <Button
+        variant="secondary"
+        icon="cloud-download-outline"
+        label={t("setup.restore")}
+        onPress={() => navigation.navigate("Backup")}
+      />
     </>
   );
 

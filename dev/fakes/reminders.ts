@@ -1,0 +1,7 @@
+import type { ReminderService } from "@/services/reminders/reminder-service";
+
+export function createFakeReminderService(options: {
+  isPermissionRefused: boolean;
+}): ReminderService {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+export function NotesScreen(): ReactNode {
+  return null;
+}
+export function NoteFormScreen(): ReactNode {
+  return null;
+}
