@@ -1,10 +1,10 @@
-import { useLayoutEffect, useRef, useState, type ReactNode } from "react";
+import { useLayoutEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import ReanimatedSwipeable, {
-  type SwipeableMethods,
-} from "react-native-gesture-handler/ReanimatedSwipeable";
-import { createStyleHook, spacing, useTheme } from "@/theme";
+import { Pressable, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { createStyleHook, useTheme } from "@/theme";
 import { AppText, Icon, Touchable } from "./ui";
 
 type Props = {
@@ -15,53 +15,101 @@ type Props = {
   children: ReactNode;
 };
 
-/** Reveals a Delete button when its content is swiped to the left. */
-export function SwipeToDelete({ itemId, itemLabel, onDelete, children }: Props): ReactNode {
+const BUTTON_WIDTH = 88;
+const ACTIVATION_DISTANCE = 12;
+const SNAP_ANIMATION = { duration: 160 };
+
+function DeleteButton({ itemLabel, onDelete }: Pick<Props, "itemLabel" | "onDelete">): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  return (
+    <Touchable
+      aria-label={t("common.deleteItem", { item: itemLabel })}
+      onPress={onDelete}
+      style={styles.button}
+    >
+      <Icon name="trash" color={colors.onBrand} />
+      <AppText variant="label" color={colors.onBrand} maxFontSizeMultiplier={1.3}>
+        {t("common.delete")}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/**
+ * Reveals a Delete button when its content is swiped to the left. `ReanimatedSwipeable` mounts six
+ * animated views and two gestures for each row, which makes a list slow to open.
+ */
+export function SwipeToDelete({ itemId, itemLabel, onDelete, children }: Props): ReactNode {
+  const offset = useSharedValue(0);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
+  const isOpen = openItemId === itemId;
+  const position = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   // FlashList recycles rows, so an open row must close when it receives another item.
-  useLayoutEffect(() => {
-    if (openItemId !== null && openItemId !== itemId) {
-      swipeableRef.current?.close();
-    }
-  }, [itemId, openItemId]);
+  if (openItemId !== null && !isOpen) {
+    setOpenItemId(null);
+  }
+  useLayoutEffect(() => offset.set(0), [itemId, offset]);
+
+  function closeRow(): void {
+    "worklet";
+    offset.set(
+      withTiming(0, SNAP_ANIMATION, (isFinished) => {
+        "worklet";
+        if (isFinished) {
+          scheduleOnRN(setOpenItemId, null);
+        }
+      }),
+    );
+  }
+
+  const panGesture = Gesture.Pan()
+    .withTestId(`swipe-${itemId}`)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => {
+      "worklet";
+      scheduleOnRN(setOpenItemId, itemId);
+    })
+    .onChange(({ changeX }) => {
+      "worklet";
+      offset.set(Math.min(0, Math.max(-BUTTON_WIDTH, offset.get() + changeX)));
+    })
+    .onEnd(({ translationX }) => {
+      "worklet";
+      if (translationX < 0) {
+        offset.set(withTiming(-BUTTON_WIDTH, SNAP_ANIMATION));
+      } else {
+        closeRow();
+      }
+    });
 
   return (
-    <ReanimatedSwipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => setOpenItemId(itemId)}
-      onSwipeableWillClose={() => setOpenItemId(null)}
-      renderRightActions={() => (
-        <Touchable
-          aria-label={t("common.deleteItem", { item: itemLabel })}
-          onPress={onDelete}
-          style={styles.action}
-        >
-          <Icon name="trash" color={colors.onBrand} />
-          <AppText variant="label" color={colors.onBrand}>
-            {t("common.delete")}
-          </AppText>
-        </Touchable>
-      )}
-    >
-      <View style={openItemId === itemId && styles.openContent}>{children}</View>
-    </ReanimatedSwipeable>
+    <View>
+      {isOpen && <DeleteButton itemLabel={itemLabel} onDelete={onDelete} />}
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
+        <Animated.View style={position}>
+          {children}
+          {isOpen && (
+            <Pressable accessible={false} onPress={closeRow} style={StyleSheet.absoluteFill} />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const useStyles = createStyleHook(({ tones }) => ({
-  // A tap on an open row closes it and does not press its content.
-  openContent: { pointerEvents: "box-only" },
-  action: {
-    minWidth: 80,
+  button: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: BUTTON_WIDTH,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: spacing.sm,
     backgroundColor: tones.red.foreground,
   },
 }));

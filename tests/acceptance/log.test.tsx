@@ -6,6 +6,7 @@ import {
   openTab,
   pressButton,
   selectOption,
+  swipeRowLeft,
 } from "@tests/support/actions";
 import { buildDuty, buildLeave, buildPenalty, buildRecord } from "@tests/support/builders";
 import { renderApp } from "@tests/support/render-app";
@@ -17,7 +18,8 @@ async function openLog(entries) {
 }
 
 async function deleteExtendingPenalty() {
-  const app = await openLog([buildPenalty({ days: 5, extendsTerm: true })]);
+  const app = await openLog([buildPenalty({ id: "penalty", days: 5, extendsTerm: true })]);
+  await swipeRowLeft("penalty");
   await pressButton("Delete Confinement");
   return app;
 }
@@ -83,7 +85,8 @@ describe("deletion", () => {
   });
 
   it("reports a failed write and keeps the row", async () => {
-    const { connection } = await openLog([buildDuty()]);
+    const { connection } = await openLog([buildDuty({ id: "duty" })]);
+    await swipeRowLeft("duty");
     jest.spyOn(connection, "runAsync").mockRejectedValueOnce(new Error("database or disk is full"));
 
     await pressButton("Delete Guard");

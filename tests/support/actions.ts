@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 const SETTLE_DURATION_MS = 20;
 
@@ -46,4 +47,11 @@ export async function pickValue(label, value) {
 /** Returns the spoken value of Home's ring, such as "270 days left, 0% served". */
 export function getCountdownLabel() {
   return screen.getByRole("progressbar").props["aria-label"];
+}
+
+export async function swipeRowLeft(itemId) {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId(`swipe-${itemId}`), [{ translationX: -100 }]),
+  );
+  await advanceTime();
 }
