@@ -33,6 +33,13 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/**/*.test.tsx"],
+    // The tests run the output of the React Compiler, as the app does.
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+      ],
+    },
     setupFilesAfterEnv: [...sharedConfig.setupFilesAfterEnv, "<rootDir>/tests/support/setup-ui.ts"],
   };
 }

@@ -10,6 +10,7 @@ import { MoreScreen } from "@/features/more";
 import { StatsScreen } from "@/features/stats";
 import type { TabRoutes } from "@/navigation/routes";
 import { createStyleHook, radius, shadows, spacing, typography, useTheme } from "@/theme";
+import { renderScreenLayout } from "./language-boundary";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -31,6 +32,7 @@ export function TabNavigator(): ReactNode {
 
   return (
     <Tab.Navigator
+      screenLayout={renderScreenLayout}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`app.tabs.${route.name}`),

@@ -1,7 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef, useState } from "react";
 import {
+  get,
   useForm,
+  useFormState,
   useWatch,
   type DefaultValues,
   type FieldValues,
@@ -41,6 +43,8 @@ export function useDraftForm<Draft extends FieldValues, Output>(
     resolver: zodResolver(schema),
   });
   const draft = useWatch({ control: form.control, compute: (values: Draft) => values });
+  const { errors, isDirty } = useFormState({ control: form.control });
+  const hasErrors = Object.keys(errors).length > 0;
   const [saveStatus, setSaveStatus] = useState<SaveStatus>("idle");
   // State updates too late to block the second tap of a double tap.
   const isLocked = useRef(false);
@@ -64,20 +68,23 @@ export function useDraftForm<Draft extends FieldValues, Output>(
     }
   }
 
-  return {
-    draft,
-    isDirty: form.formState.isDirty,
-    hasErrors: Object.keys(form.formState.errors).length > 0,
-    saveStatus,
-    getError(field) {
-      const message = form.getFieldState(field, form.formState).error?.message;
-      return message && formatValidationMessage(message);
-    },
-    updateDraft(changes) {
-      form.setValues(changes, { shouldDirty: true });
-      // Some rules span several fields, so every change validates the whole draft.
+  function getError(field: Path<Draft>): string | undefined {
+    const message: string | undefined = get(errors, field)?.message;
+    return message && formatValidationMessage(message);
+  }
+
+  function updateDraft(changes: Partial<Draft>): void {
+    form.setValues(changes, { shouldDirty: true });
+    // Some rules span several fields, so the whole draft is validated. `trigger` always causes a
+    // second render, which a draft that stays valid does not need.
+    if (hasErrors || !schema.safeParse(form.getValues()).success) {
       void form.trigger();
-    },
-    submitDraft: () => form.handleSubmit(saveOnce)(),
-  };
+    }
+  }
+
+  function submitDraft(): Promise<void> {
+    return form.handleSubmit(saveOnce)();
+  }
+
+  return { draft, isDirty, hasErrors, saveStatus, getError, updateDraft, submitDraft };
 }

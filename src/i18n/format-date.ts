@@ -10,9 +10,6 @@ import {
 } from "@/domain/dates";
 import { i18n } from "./i18n";
 
-// These functions read the active language. A component that calls one must also call
-// `useTranslation`, so that it renders again when the language changes.
-
 // In Greek, `LLLL` is the nominative (Ιανουάριος) and `MMMM` the genitive (Ιανουαρίου).
 const DATE_PATTERNS = {
   day: "d",

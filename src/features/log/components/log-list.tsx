@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText, EmptyState } from "@/components/ui";
@@ -13,12 +13,14 @@ import { LogRow } from "./log-row";
 
 type Props = { kindFilter: KindFilter; query: string };
 
-export const LogList = memo(function LogList({ kindFilter, query }: Props): ReactNode {
+const DRAW_DISTANCE = 200;
+
+export function LogList({ kindFilter, query }: Props): ReactNode {
   const { t } = useTranslation();
   const entryTypes = useEntryTypes();
   const isCalendarConnected = useSyncConfig().calendarId !== null;
   const entries = useFilteredEntries(kindFilter, query);
-  const items = useMemo(() => buildLogItems(entries), [entries]);
+  const items = buildLogItems(entries);
   const listRef = useRef<FlashListRef<LogItem>>(null);
 
   useEffect(() => {
@@ -48,6 +50,7 @@ export const LogList = memo(function LogList({ kindFilter, query }: Props): Reac
     <FlashList
       ref={listRef}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
@@ -65,7 +68,7 @@ export const LogList = memo(function LogList({ kindFilter, query }: Props): Reac
       }
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: layout.screenMargin, paddingBottom: spacing.xl },
