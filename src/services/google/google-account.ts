@@ -33,8 +33,15 @@ export async function signInToGoogle(
 ): Promise<void> {
   const { email } = await googleAuth.signIn(feature);
   const { googleAccountEmail } = await getSyncConfig(database);
-  if (email !== googleAccountEmail) {
+  if (email === googleAccountEmail) {
+    return;
+  }
+  try {
     await taskQueue.enqueue(() => database.runTransaction((sql) => switchAccount(sql, email)));
+  } catch (error) {
+    // Otherwise the screens would show the previous account while requests go to the new one.
+    await googleAuth.signOut();
+    throw error;
   }
 }
 
