@@ -9,14 +9,23 @@ export type NetworkStatus = {
 export function createNativeNetworkStatus(): NetworkStatus {
   // NetInfo's reachability check polls a Google URL. No request may be sent before sign-in.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  const listeners = new Set<() => void>();
   let isOnline = true;
+
+  // NetInfo also reports the current state, and changes of network type and signal strength.
+  NetInfo.addEventListener(({ isConnected }) => {
+    const wasOnline = isOnline;
+    isOnline = isConnected !== false;
+    if (isOnline !== wasOnline) {
+      listeners.forEach((listener) => listener());
+    }
+  });
 
   return {
     isOnline: () => isOnline,
-    subscribe: (onChange) =>
-      NetInfo.addEventListener(({ isConnected }) => {
-        isOnline = isConnected !== false;
-        onChange();
-      }),
+    subscribe(onChange) {
+      listeners.add(onChange);
+      return () => listeners.delete(onChange);
+    },
   };
 }
