@@ -25,7 +25,8 @@ export const nativeFileService: FileService = {
     const file = new File(asset.uri);
     return {
       sizeBytes: file.size,
-      readText: async () => new TextDecoder().decode(await file.bytes()),
+      // Without `fatal`, a file in another encoding would be read with its Greek text replaced.
+      readText: async () => new TextDecoder("utf-8", { fatal: true }).decode(await file.bytes()),
     };
   },
 
