@@ -1,9 +1,9 @@
-import type { ReactNode } from "react";
+import { memo, useLayoutEffect, useRef, type ReactNode, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getDayOfMonth, type IsoDate } from "@/domain/dates";
 import { formatDate } from "@/i18n";
-import { createStyleHook, fonts, layout, radius, useTheme } from "@/theme";
+import { createStyleHook, fonts, radius } from "@/theme";
 import { AppText, Touchable } from "./ui";
 
 type Props = {
@@ -16,22 +16,23 @@ type Props = {
   /** The spoken equivalent of `children`. */
   spokenDetails?: string;
   onPress: (date: IsoDate) => void;
-  /** Markers, drawn below the day number. */
+  /** Absolutely positioned markers, drawn behind the day number. */
   children?: ReactNode;
 };
 
-export function DayCell({
+type ButtonProps = Omit<Props, "onPress"> & { onPressRef: RefObject<Props["onPress"]> };
+
+const DayButton = memo(function DayButton({
   date,
   role,
   isToday,
   isSelected,
   isDisabled = false,
   spokenDetails,
-  onPress,
+  onPressRef,
   children,
-}: Props): ReactNode {
+}: ButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   const spokenParts = [
     formatDate(date, "longWeekdayDayMonth"),
@@ -45,35 +46,53 @@ export function DayCell({
       aria-checked={isSelected}
       aria-label={spokenParts.filter(Boolean).join(", ")}
       disabled={isDisabled}
-      onPress={() => onPress(date)}
+      onPress={() => onPressRef.current(date)}
       style={styles.cell}
     >
-      <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
-        <AppText
-          color={isSelected ? colors.onBrand : colors.text}
-          maxFontSizeMultiplier={1.3}
-          style={styles.number}
-        >
-          {getDayOfMonth(date)}
-        </AppText>
-      </View>
       {children}
+      {(isToday || isSelected) && <View style={[styles.circle, isSelected && styles.selected]} />}
+      <AppText
+        maxFontSizeMultiplier={1.3}
+        style={[styles.number, isSelected && styles.selectedNumber]}
+      >
+        {getDayOfMonth(date)}
+      </AppText>
     </Touchable>
   );
+});
+
+/** Passes `onPress` through a ref, so that a new callback does not render every cell again. */
+export function DayCell({ onPress, ...buttonProps }: Props): ReactNode {
+  const onPressRef = useRef(onPress);
+  useLayoutEffect(() => {
+    onPressRef.current = onPress;
+  }, [onPress]);
+
+  return <DayButton {...buttonProps} onPressRef={onPressRef} />;
 }
 
+const CIRCLE_SIZE = 32;
+const CIRCLE_INSET = 3;
+const MARKER_ROW_HEIGHT = 8;
+
 const useStyles = createStyleHook(({ colors }) => ({
-  cell: { minHeight: layout.minTouchSize, alignItems: "center", justifyContent: "center" },
-  circle: {
-    width: 32,
-    height: 32,
+  cell: {
+    flex: 1,
+    height: CIRCLE_SIZE + 2 * CIRCLE_INSET + MARKER_ROW_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
+    paddingBottom: MARKER_ROW_HEIGHT,
+  },
+  circle: {
+    position: "absolute",
+    top: CIRCLE_INSET,
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
     borderWidth: 1.5,
-    borderColor: "transparent",
+    borderColor: colors.brand,
     borderRadius: radius.pill,
   },
-  today: { borderColor: colors.brand },
   selected: { backgroundColor: colors.brand },
   number: { fontFamily: fonts.bold },
+  selectedNumber: { color: colors.onBrand },
 }));

@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { Fragment, memo, useMemo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
   addMonthsToIsoMonth,
@@ -20,8 +21,23 @@ type Props = {
 // Any week from Monday through Sunday provides the weekday initials.
 const SAMPLE_WEEK = listDates("2024-01-01", "2024-01-07");
 
-/** A month with its selector and weekday initials. `renderDay` usually returns a `DayCell`. */
+const WeekdayRow = memo(function WeekdayRow(): ReactNode {
+  // `formatDate` reads the active language.
+  useTranslation();
+  return (
+    <View aria-hidden style={styles.week}>
+      {SAMPLE_WEEK.map((date) => (
+        <AppText key={date} variant="label" tone="neutral" style={styles.weekday}>
+          {formatDate(date, "weekdayInitial")}
+        </AppText>
+      ))}
+    </View>
+  );
+});
+
+/** A month with its selector and weekday initials. `renderDay` must render a `DayCell`. */
 export function MonthGrid({ month, onChangeMonth, renderDay }: Props): ReactNode {
+  const weeks = useMemo(() => listWeeksOfMonth(month), [month]);
   return (
     <View>
       <MonthSelector
@@ -30,19 +46,14 @@ export function MonthGrid({ month, onChangeMonth, renderDay }: Props): ReactNode
         nextMonth={addMonthsToIsoMonth(month, 1)}
         onChange={onChangeMonth}
       />
-      <View aria-hidden style={styles.week}>
-        {SAMPLE_WEEK.map((date) => (
-          <AppText key={date} variant="label" tone="neutral" style={styles.weekday}>
-            {formatDate(date, "weekdayInitial")}
-          </AppText>
-        ))}
-      </View>
-      {listWeeksOfMonth(month).map((week, weekIndex) => (
+      <WeekdayRow />
+      {/* With index keys, a change of month updates the cells instead of mounting new ones. */}
+      {weeks.map((week, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
           {week.map((date, dayIndex) => (
-            <View key={dayIndex} style={styles.day}>
-              {date === null ? null : renderDay(date)}
-            </View>
+            <Fragment key={dayIndex}>
+              {date === null ? <View style={styles.emptyCell} /> : renderDay(date)}
+            </Fragment>
           ))}
         </View>
       ))}
@@ -53,5 +64,5 @@ export function MonthGrid({ month, onChangeMonth, renderDay }: Props): ReactNode
 const styles = StyleSheet.create({
   week: { flexDirection: "row" },
   weekday: { flex: 1, textAlign: "center" },
-  day: { flex: 1 },
+  emptyCell: { flex: 1 },
 });

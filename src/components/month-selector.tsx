@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { IsoMonth } from "@/domain/dates";
@@ -13,7 +13,12 @@ type Props = {
   onChange: (month: IsoMonth) => void;
 };
 
-export function MonthSelector({ month, previousMonth, nextMonth, onChange }: Props): ReactNode {
+export const MonthSelector = memo(function MonthSelector({
+  month,
+  previousMonth,
+  nextMonth,
+  onChange,
+}: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.selector}>
@@ -34,7 +39,7 @@ export function MonthSelector({ month, previousMonth, nextMonth, onChange }: Pro
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   selector: { flexDirection: "row", alignItems: "center" },
