@@ -1,4 +1,1 @@
-import type { ReactNode } from "react";
-export function CalendarScreen(): ReactNode {
-  return null;
-}
+export { CalendarScreen } from "./screens/calendar-screen";
