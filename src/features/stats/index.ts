@@ -1,4 +1,1 @@
-import type { ReactNode } from "react";
-export function StatsScreen(): ReactNode {
-  return null;
-}
+export { StatsScreen } from "./screens/stats-screen";
