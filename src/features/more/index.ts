@@ -1,4 +1,1 @@
-import type { ReactNode } from "react";
-export function MoreScreen(): ReactNode {
-  return null;
-}
+export { MoreScreen } from "./screens/more-screen";
