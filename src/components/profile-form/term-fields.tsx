@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PRESET_MONTH_COUNTS } from "@/data/term-presets";
-import { BRANCHES } from "@/domain/profile";
 import {
   changeBranch,
   changeEnlistDate,
@@ -13,6 +12,7 @@ import {
 } from "@/domain/profile-draft";
 import type { DraftForm } from "@/hooks/use-draft-form";
 import { DateField, FieldError, FieldRow, FormField, SegmentedControl, TextField } from "../ui";
+import { BranchSelector } from "./branch-selector";
 
 type Props = { form: DraftForm<ProfileDraft> };
 
@@ -24,11 +24,8 @@ export function TermFields({ form }: Props): ReactNode {
   return (
     <>
       <FormField label={t("profile.branch")}>
-        <SegmentedControl
-          accessibilityLabel={t("profile.branch")}
-          options={BRANCHES}
-          value={draft.branch}
-          getLabel={(branch) => t(`profile.branches.${branch}`)}
+        <BranchSelector
+          branch={draft.branch}
           onChange={(branch) => updateDraft(changeBranch(draft, branch))}
         />
       </FormField>

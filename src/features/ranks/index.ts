@@ -1,4 +1,1 @@
-import type { ReactNode } from "react";
-export function RanksScreen(): ReactNode {
-  return null;
-}
+export { RanksScreen } from "./screens/ranks-screen";
