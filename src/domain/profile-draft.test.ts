@@ -1,3 +1,4 @@
+import { buildProfile } from "@tests/support/builders";
 import { getFieldErrors } from "@tests/support/validation";
 import {
   changeBranch,
@@ -7,6 +8,7 @@ import {
   changeTermDays,
   createProfileDraft,
   createProfileDraftSchema,
+  toProfileDraft,
 } from "./profile-draft";
 
 const draft = createProfileDraft("2027-01-08");
@@ -69,5 +71,31 @@ describe("createProfileDraftSchema", () => {
     ["name", "  ", null],
   ])("parses %s %j as %j", (field, value, expected) => {
     expect(schema.parse({ ...draft, [field]: value })[field]).toBe(expected);
+  });
+});
+
+describe("toProfileDraft", () => {
+  const nineMonthProfile = buildProfile({ enlistDate: "2027-01-08", termDays: 273 });
+
+  it("recomputes stored termDays that equal a preset for a new enlistment date", () => {
+    expect(changeEnlistDate(toProfileDraft(nineMonthProfile), "2027-05-20").termDays).toBe("276");
+  });
+
+  it("keeps stored termDays when the branch changes", () => {
+    expect(changeBranch(toProfileDraft(nineMonthProfile), "navy").termDays).toBe("273");
+  });
+
+  it("keeps custom termDays after passing through a date on which they equal a preset", () => {
+    const storedDraft = toProfileDraft({ ...nineMonthProfile, termDays: 276 });
+
+    const movedDraft = changeEnlistDate(changeEnlistDate(storedDraft, "2027-05-20"), "2027-02-24");
+
+    expect(movedDraft.termDays).toBe("276");
+  });
+
+  it("keeps the stored allowance when the preset changes", () => {
+    const storedDraft = toProfileDraft({ ...nineMonthProfile, leaveAllowanceDays: 15 });
+
+    expect(changePreset(storedDraft, 12).leaveAllowanceDays).toBe("15");
   });
 });

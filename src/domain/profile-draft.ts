@@ -153,3 +153,23 @@ export function createProfileDraft(today: IsoDate): ProfileDraft {
   };
   return changeBranch(emptyDraft, DEFAULT_BRANCH);
 }
+
+/**
+ * Returns the draft that edits a stored profile. No other field prefills its allowance. Its
+ * `termDays` follows the enlistment date only if it equals a preset, and never follows the branch.
+ */
+export function toProfileDraft(profile: ProfileInput): ProfileDraft {
+  const draft: ProfileDraft = {
+    branch: profile.branch,
+    enlistDate: profile.enlistDate,
+    termDays: String(profile.termDays),
+    termSource: "typed",
+    leaveAllowanceDays: String(profile.leaveAllowanceDays),
+    isLeaveAllowanceTyped: true,
+    name: profile.name ?? "",
+    rank: profile.rank ?? "",
+    unit: profile.unit ?? "",
+    serviceNumber: profile.serviceNumber ?? "",
+  };
+  return findDraftPreset(draft) === null ? draft : { ...draft, termSource: "preset" };
+}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { ProfileDraft } from "@/domain/profile-draft";
 import type { DraftForm } from "@/hooks/use-draft-form";
 import { TextField } from "../ui";
+import { RankPickerButton } from "./rank-picker-button";
 
 type Props = { form: DraftForm<ProfileDraft> };
 
@@ -19,6 +20,7 @@ export function DetailFields({ form }: Props): ReactNode {
       autoCorrect={false}
       value={form.draft[field]}
       error={form.getError(field)}
+      trailingButton={field === "rank" && <RankPickerButton form={form} />}
       onChangeText={(text) => form.updateDraft({ [field]: text })}
     />
   ));

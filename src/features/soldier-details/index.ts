@@ -1,4 +1,1 @@
-import type { ReactNode } from "react";
-export function SoldierDetailsScreen(): ReactNode {
-  return null;
-}
+export { SoldierDetailsScreen } from "./screens/soldier-details-screen";
