@@ -1,7 +1,2 @@
-import type { ReactNode } from "react";
-export function NotesScreen(): ReactNode {
-  return null;
-}
-export function NoteFormScreen(): ReactNode {
-  return null;
-}
+export { NoteFormScreen } from "./screens/note-form-screen";
+export { NotesScreen } from "./screens/notes-screen";

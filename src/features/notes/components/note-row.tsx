@@ -1,0 +1,52 @@
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native";
+import { SwipeToDelete } from "@/components/swipe-to-delete";
+import { AppText, Card } from "@/components/ui";
+import { getNotePreview, type Note } from "@/domain/note";
+import { useAppNavigation } from "@/navigation/use-app-navigation";
+import { createStyleHook, spacing } from "@/theme";
+import { formatNoteDate } from "../format-note-date";
+import { useNoteMutations } from "../hooks/use-note-mutations";
+
+type Props = { note: Note };
+
+export const NoteRow = memo(function NoteRow({ note }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { deleteNote } = useNoteMutations();
+  const { heading, excerpt } = getNotePreview(note);
+  const dateText = formatNoteDate(t, note);
+
+  return (
+    <Card style={styles.card}>
+      <SwipeToDelete itemId={note.id} itemLabel={heading} onDelete={() => deleteNote(note)}>
+        <Pressable
+          role="button"
+          aria-label={[heading, dateText, excerpt].filter(Boolean).join(", ")}
+          onPress={() => navigation.navigate("NoteForm", { noteId: note.id })}
+          style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+        >
+          <AppText variant="rowTitle" numberOfLines={2}>
+            {heading}
+          </AppText>
+          {excerpt ? (
+            <AppText tone="neutral" numberOfLines={2}>
+              {excerpt}
+            </AppText>
+          ) : null}
+          <AppText variant="label" tone="brand">
+            {dateText}
+          </AppText>
+        </Pressable>
+      </SwipeToDelete>
+    </Card>
+  );
+});
+
+const useStyles = createStyleHook(({ colors }) => ({
+  card: { marginBottom: spacing.md },
+  content: { gap: spacing.xs, padding: spacing.lg, backgroundColor: colors.surface },
+  pressed: { backgroundColor: colors.surfaceMuted },
+}));
