@@ -1,4 +1,1 @@
-import type { ReactNode } from "react";
-export function AboutScreen(): ReactNode {
-  return null;
-}
+export { AboutScreen } from "./screens/about-screen";
