@@ -25,11 +25,15 @@ defineScreenshot("notes-no-results", "scenario=mid-term", async (page, t) => {
   await fillInput(page, t("notes.search"), "parade");
 });
 
-defineScreenshot("notes-longest-and-swiped", "scenario=mid-term", async (page, t) => {
+defineScreenshot("notes-longest", "scenario=mid-term", async (page, t) => {
   await openNewNote(page, t);
   await fillInput(page, t("notes.title"), "Inspection ".repeat(9));
   await fillInput(page, t("notes.body"), "Boots, belt, beret. ".repeat(1000));
   await pressButton(page, t("common.save"));
+});
+
+defineScreenshot("notes-swiped", "scenario=mid-term", async (page, t) => {
+  await openNotes(page, t);
   await swipeLeft(page, page.getByText("Packing list"));
 });
 

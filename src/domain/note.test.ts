@@ -1,5 +1,6 @@
+import { buildNote } from "@tests/support/builders";
 import { getFieldErrors } from "@tests/support/validation";
-import { getNotePreview, noteInputSchema } from "./note";
+import { getNotePreview, noteInputSchema, sortNotes } from "./note";
 
 describe("noteInputSchema", () => {
   it.each([
@@ -17,6 +18,18 @@ describe("noteInputSchema", () => {
     ["the maximum lengths", { title: "x".repeat(100), body: "x".repeat(20_000) }],
   ])("returns a note with %s unchanged", (_, input) => {
     expect(noteInputSchema.parse(input)).toEqual(input);
+  });
+});
+
+describe("sortNotes", () => {
+  it("orders by updatedAt, latest first", () => {
+    const notes = [
+      buildNote({ id: "second", updatedAt: "2027-01-05T08:00:00.000Z" }),
+      buildNote({ id: "first", updatedAt: "2027-01-05T09:00:00.000Z" }),
+      buildNote({ id: "third", updatedAt: "2026-12-31T23:00:00.000Z" }),
+    ];
+
+    expect(sortNotes(notes).map((note) => note.id)).toEqual(["first", "second", "third"]);
   });
 });
 

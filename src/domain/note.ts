@@ -20,6 +20,13 @@ export const noteInputSchema: z.ZodType<NoteInput, NoteInput> = z
     path: ["body"],
   });
 
+/** Returns a copy of `notes` with the most recently updated first. */
+export function sortNotes(notes: Note[]): Note[] {
+  return [...notes].sort(
+    (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
+  );
+}
+
 function toExcerpt(text: string): string {
   const singleLine = text.replace(/\s+/g, " ").trim();
   return EXCERPT_PATTERN.exec(singleLine)?.[0] ?? "";

@@ -86,7 +86,9 @@ describe("term change", () => {
   it("shows the old and new end dates", async () => {
     await submitLaterEnlistDate();
 
-    expect(screen.getByText(/moves from 27 Sep 2027 to 7 Oct 2027/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/Old end date: 27 Sep 2027\sNew end date: 7 Oct 2027/),
+    ).toBeOnTheScreen();
   });
 
   it("counts the entries that now precede enlistment", async () => {

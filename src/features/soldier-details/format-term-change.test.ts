@@ -8,12 +8,12 @@ describe("formatTermChange", () => {
     [{ branch: "navy" }, ["Your branch changes to the Navy.", "Your end date stays 27 Sep 2027."]],
     [
       { termDays: 1 },
-      ["Your term goes from 270 to 1 day.", "Your end date moves from 27 Sep 2027 to 1 Jan 2027."],
+      ["Your term goes from 270 to 1 day.", "Old end date: 27 Sep 2027\nNew end date: 1 Jan 2027"],
     ],
     [
       { enlistDate: "2027-01-06" },
       [
-        "Your end date moves from 27 Sep 2027 to 2 Oct 2027.",
+        "Old end date: 27 Sep 2027\nNew end date: 2 Oct 2027",
         "1 entry now falls before your enlistment. It stays in your log.",
       ],
     ],

@@ -11,9 +11,9 @@ export function Topic({ title, message, attribution }: Props): ReactNode {
       <AppText role="heading" variant="rowTitle">
         {title}
       </AppText>
-      <AppText>{message}</AppText>
+      <AppText tone="neutral">{message}</AppText>
       {attribution ? (
-        <AppText selectable variant="secondary" tone="neutral">
+        <AppText selectable variant="secondary" tone="brand">
           {attribution}
         </AppText>
       ) : null}

@@ -1,6 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 import * as noteRepository from "@/db/note-repository";
-import type { Note, NoteInput } from "@/domain/note";
+import { sortNotes, type Note, type NoteInput } from "@/domain/note";
 import { queryKeys } from "@/hooks/query-keys";
 import { useServices } from "@/hooks/use-services";
 import { i18n } from "@/i18n";
@@ -14,17 +14,13 @@ type NoteMutations = {
   deleteNote: (note: Note) => Promise<boolean>;
 };
 
-function compareByLatestUpdate(first: Note, second: Note): number {
-  return Date.parse(second.updatedAt) - Date.parse(first.updatedAt);
-}
-
 export function useNoteMutations(): NoteMutations {
   const { database } = useServices();
   const queryClient = useQueryClient();
 
   function patchCache(removedId: string | null, addedNotes: Note[]): void {
     queryClient.setQueryData<Note[]>(queryKeys.notes, (notes = []) =>
-      [...addedNotes, ...notes.filter(({ id }) => id !== removedId)].sort(compareByLatestUpdate),
+      sortNotes([...addedNotes, ...notes.filter(({ id }) => id !== removedId)]),
     );
   }
 

@@ -1,11 +1,10 @@
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { RankRow } from "@/components/ranks/rank-row";
 import { Badge, ListCard, Section } from "@/components/ui";
 import type { Branch } from "@/domain/profile";
 import { listRanks, type Rank } from "@/domain/rank";
-import { spacing } from "@/theme";
+import { useIsCompactLayout } from "@/hooks/use-is-compact-layout";
 
 type Props = { branch: Branch; category: Rank["category"]; userRank: Rank | null };
 
@@ -15,6 +14,8 @@ export const RankSection = memo(function RankSection({
   userRank,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  // In a compact layout, a badge for `natoCode` would split the longest Greek names mid-word.
+  const isCompact = useIsCompactLayout();
   const ranks = listRanks(branch).filter((rank) => rank.category === category);
 
   return (
@@ -26,11 +27,12 @@ export const RankSection = memo(function RankSection({
             accessible
             role="listitem"
             rank={rank}
+            detail={isCompact ? rank.natoCode : undefined}
             trailing={
-              <View style={styles.badges}>
+              <>
                 {rank === userRank && <Badge tone="gold" label={t("ranks.you")} />}
-                <Badge tone="neutral" label={rank.natoCode} />
-              </View>
+                {!isCompact && <Badge tone="neutral" label={rank.natoCode} />}
+              </>
             }
           />
         ))}
@@ -38,5 +40,3 @@ export const RankSection = memo(function RankSection({
     </Section>
   );
 });
-
-const styles = StyleSheet.create({ badges: { alignItems: "flex-end", gap: spacing.xs } });
