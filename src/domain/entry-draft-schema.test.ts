@@ -3,9 +3,11 @@ import { getFieldErrors } from "@tests/support/validation";
 import { toEntryDraft } from "./entry-draft";
 import { createEntryDraftSchema } from "./entry-draft-schema";
 
-const schema = createEntryDraftSchema("2027-01-01", [
-  buildPenalty({ days: 990, extendsTerm: true }),
-]);
+const schema = createEntryDraftSchema(
+  "2027-01-01",
+  [buildPenalty({ days: 990, extendsTerm: true })],
+  null,
+);
 const duty = toEntryDraft(buildDuty({ startTime: "22:00" }));
 const leave = toEntryDraft(buildLeave());
 const penalty = toEntryDraft(buildPenalty({ extendsTerm: true }));
@@ -36,6 +38,14 @@ describe("createEntryDraftSchema", () => {
     [{ hours: " ", minutes: "" }, null],
   ])("parses the duration %j as %j minutes", (duration, durationMinutes) => {
     expect(schema.parse({ ...duty, duration })).toMatchObject([{ durationMinutes }]);
+  });
+
+  it("accepts the unchanged startDate of an entry that precedes enlistment", () => {
+    const editedEntry = buildDuty({ startDate: "2026-12-20" });
+
+    const editSchema = createEntryDraftSchema("2027-01-01", [], editedEntry);
+
+    expect(getFieldErrors(editSchema, toEntryDraft(editedEntry))).toEqual({});
   });
 
   it("drops the duration of a duty without a time", () => {

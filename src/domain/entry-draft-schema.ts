@@ -105,11 +105,12 @@ function toEntryInputs(draft: EntryDraft): EntryInput[] {
 
 /**
  * Validates a draft and converts it to the entries to store: one, or one for each roster date.
- * `otherEntries` must exclude the entry that the draft edits.
+ * `otherEntries` must exclude `editedEntry`.
  */
 export function createEntryDraftSchema(
   enlistDate: IsoDate,
   otherEntries: Entry[],
+  editedEntry: Entry | null,
 ): z.ZodType<EntryInput[], EntryDraft> {
   return z
     .custom<EntryDraft>()
@@ -118,6 +119,10 @@ export function createEntryDraftSchema(
         draft.kind === "duty"
           ? validateDuty(draft, enlistDate)
           : validatePeriod(draft, enlistDate, otherEntries);
+      // An entry stays editable after the enlistment date has moved past it.
+      if (draft.startDate === editedEntry?.startDate) {
+        errors.startDate = undefined;
+      }
       if (draft.note.trim().length > LIMITS.maxEntryNoteLength) {
         errors.note = "entryNoteTooLong";
       }

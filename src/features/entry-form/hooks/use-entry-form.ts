@@ -37,7 +37,7 @@ export function useEntryForm(params: StackRoutes["EntryForm"]): EntryForm {
   const editedEntry = params.mode === "edit" ? sourceEntry : null;
   const otherEntries = entries.filter((entry) => entry !== editedEntry);
   const defaultsSource = { entries, isCalendarConnected };
-  const schema = createEntryDraftSchema(enlistDate, otherEntries);
+  const schema = createEntryDraftSchema(enlistDate, otherEntries, editedEntry);
 
   function createInitialDraft(): EntryDraft {
     if (sourceEntry) {
