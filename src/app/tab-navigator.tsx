@@ -67,5 +67,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.tabBar,
   },
-  label: typography.tab,
+  // The negative margin cancels the padding of the tab, which would truncate the Greek labels.
+  label: { ...typography.tab, maxWidth: "125%", marginHorizontal: -6 },
 }));

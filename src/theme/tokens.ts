@@ -37,7 +37,7 @@ export const typography = {
   control: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20 },
   secondary: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 18 },
-  tab: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 15 },
+  tab: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 15, letterSpacing: -0.2 },
 } satisfies Record<string, TextStyle>;
 
 export const branchColors = {

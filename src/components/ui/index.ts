@@ -12,6 +12,7 @@ export * from "./dialog-actions";
 export * from "./empty-state";
 export * from "./field-error";
 export * from "./field-row";
+export * from "./floating-button";
 export * from "./form-field";
 export * from "./hero-card";
 export * from "./icon";

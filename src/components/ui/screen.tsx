@@ -1,6 +1,7 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, type ReactNode } from "react";
 import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStyleHook, layout, spacing } from "@/theme";
 import { SnackbarHost } from "./snackbar-host";
@@ -8,7 +9,7 @@ import { SnackbarHost } from "./snackbar-host";
 type Props = {
   /** Set on a screen that has no native header to cover the status bar. */
   hasTopInset?: boolean;
-  /** Stays below the scrolling content. */
+  /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
   floatingButton?: ReactNode;
   children: ReactNode;
@@ -40,7 +41,14 @@ export function Screen({
           <SnackbarHost />
         </View>
       </View>
-      {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.column, styles.footer]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
     </View>
   );
 }
@@ -49,7 +57,12 @@ const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, alignItems: "center", backgroundColor: colors.background },
   column: { width: "100%", maxWidth: layout.maxContentWidth },
   content: { flex: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: layout.screenMargin, paddingVertical: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: layout.screenMargin,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.background,
+  },
   overlay: {
     position: "absolute",
     left: layout.screenMargin,

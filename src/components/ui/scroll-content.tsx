@@ -27,8 +27,8 @@ export function FormContent({ style, children }: Props): ReactNode {
   );
 }
 
-// Leaves room for the error message below the focused input.
-const KEYBOARD_CLEARANCE = 64;
+// Leaves room for the screen's footer and for the error message below the focused input.
+const KEYBOARD_CLEARANCE = 136;
 
 const styles = StyleSheet.create({
   content: {

@@ -1,11 +1,16 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Button, Screen, ScrollContent, TitleBar } from "@/components/ui";
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingButton,
+  Screen,
+  ScrollContent,
+  TitleBar,
+} from "@/components/ui";
 import { toIsoMonth, type IsoDate } from "@/domain/dates";
 import { useToday } from "@/hooks/use-clock";
 import { useRecordSnapshot } from "@/hooks/use-record-snapshot";
-import { layout, shadows, spacing } from "@/theme";
 import { CalendarContent } from "../components/calendar-content";
 import { SyncStatusButton } from "../components/sync-status-button";
 
@@ -18,12 +23,11 @@ export function CalendarScreen(): ReactNode {
   const selectedDate = requestedDate ?? today;
 
   const todayButton = toIsoMonth(selectedDate) !== toIsoMonth(today) && (
-    <Button
+    <FloatingButton
       size="small"
       icon="today-outline"
       label={t("common.today")}
       onPress={() => setRequestedDate(null)}
-      style={styles.todayButton}
     />
   );
 
@@ -43,6 +47,5 @@ export function CalendarScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: layout.minTouchSize + spacing.xxl },
-  todayButton: { alignSelf: "flex-end", boxShadow: shadows.floating },
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

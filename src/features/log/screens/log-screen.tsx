@@ -12,7 +12,7 @@ import {
   SearchInput,
   TitleBar,
 } from "@/components/ui";
-import { useEntries } from "@/hooks/use-stored-data";
+import { useRecordSnapshot } from "@/hooks/use-record-snapshot";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
 import { layout, spacing } from "@/theme";
 import { LogList } from "../components/log-list";
@@ -21,7 +21,7 @@ import { KIND_FILTERS, type KindFilter } from "../hooks/use-filtered-entries";
 export function LogScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const hasEntries = useEntries().length > 0;
+  const record = useRecordSnapshot();
   const [query, setQuery] = useState("");
   const [kindFilter, setKindFilter] = useState<KindFilter>("all");
   // The list renders at a lower priority, so that it never delays typing.
@@ -57,8 +57,8 @@ export function LogScreen(): ReactNode {
           ))}
         </ChipGroup>
       </View>
-      {hasEntries ? (
-        <LogList kindFilter={kindFilter} query={deferredQuery} />
+      {record.entries.length > 0 ? (
+        <LogList record={record} kindFilter={kindFilter} query={deferredQuery} />
       ) : (
         <ScrollContent>
           <EmptyState

@@ -46,7 +46,7 @@ export const NoteRow = memo(function NoteRow({ note }: Props): ReactNode {
 });
 
 const useStyles = createStyleHook(({ colors }) => ({
-  card: { marginBottom: spacing.md },
+  card: { marginTop: spacing.sm, marginBottom: spacing.xs },
   content: { gap: spacing.xs, padding: spacing.lg, backgroundColor: colors.surface },
   pressed: { backgroundColor: colors.surfaceMuted },
 }));

@@ -16,7 +16,6 @@ import { useFormExit } from "@/hooks/use-form-exit";
 import { useNotes } from "@/hooks/use-stored-data";
 import type { ScreenProps } from "@/navigation/routes";
 import { NoteActions } from "../components/note-actions";
-import { useHeaderSaveButton } from "../hooks/use-header-save-button";
 import { useNoteMutations } from "../hooks/use-note-mutations";
 
 export function NoteFormScreen({ route }: ScreenProps<"NoteForm">): ReactNode {
@@ -32,7 +31,6 @@ export function NoteFormScreen({ route }: ScreenProps<"NoteForm">): ReactNode {
     saveOutput: (input) => (editedNote ? updateNote(editedNote, input) : createNote(input)),
   });
   useFormExit({ isDirty: form.isDirty, isFinished: isDeleted || form.saveStatus === "saved" });
-  useHeaderSaveButton(form.submitDraft);
 
   const bodyError = form.getError("body");
   // The end of an overlong body is many screens down, so the footer shows that error.

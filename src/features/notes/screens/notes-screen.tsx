@@ -1,10 +1,17 @@
 import { useDeferredValue, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, EmptyState, Screen, ScrollContent, SearchInput } from "@/components/ui";
+import {
+  Button,
+  EmptyState,
+  FloatingButton,
+  Screen,
+  ScrollContent,
+  SearchInput,
+} from "@/components/ui";
 import { useNotes } from "@/hooks/use-stored-data";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
-import { layout, radius, shadows, spacing } from "@/theme";
+import { layout, spacing } from "@/theme";
 import { NoteList } from "../components/note-list";
 
 export function NotesScreen(): ReactNode {
@@ -37,7 +44,7 @@ export function NotesScreen(): ReactNode {
     );
   }
   return (
-    <Screen floatingButton={<Button {...buttonProps} style={styles.floatingButton} />}>
+    <Screen floatingButton={<FloatingButton {...buttonProps} />}>
       <View style={styles.search}>
         <SearchInput placeholder={t("notes.search")} query={query} onChange={setQuery} />
       </View>
@@ -50,7 +57,6 @@ const styles = StyleSheet.create({
   search: {
     marginHorizontal: layout.screenMargin,
     marginTop: spacing.xs,
-    marginBottom: spacing.sm,
+    marginBottom: spacing.xs,
   },
-  floatingButton: { alignSelf: "flex-end", borderRadius: radius.pill, boxShadow: shadows.floating },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { EndDatePreview } from "@/components/profile-form/end-date-preview";
 import { TermFields } from "@/components/profile-form/term-fields";
 import {
@@ -21,6 +22,7 @@ import { useCompleteSetup } from "../hooks/use-complete-setup";
 export function TermSetupScreen({ navigation, route }: ScreenProps<"TermSetup">): ReactNode {
   const { t } = useTranslation();
   const { mode } = useTheme();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const today = useToday();
   const completeSetup = useCompleteSetup(route.params.disclaimerAcceptedAt);
   const form = useDraftForm({
@@ -33,12 +35,14 @@ export function TermSetupScreen({ navigation, route }: ScreenProps<"TermSetup">)
     <>
       <SaveFailureNotice form={form} />
       <SaveButton form={form} label={t("setup.start")} />
-      <Button
-        variant="secondary"
-        icon="cloud-download-outline"
-        label={t("setup.restore")}
-        onPress={() => navigation.navigate("Backup")}
-      />
+      {!isKeyboardVisible && (
+        <Button
+          variant="secondary"
+          icon="cloud-download-outline"
+          label={t("setup.restore")}
+          onPress={() => navigation.navigate("Backup")}
+        />
+      )}
     </>
   );
 
