@@ -4,12 +4,26 @@ import { BUILT_IN_ENTRY_TYPES } from "@/domain/entry-type";
 import type { ProfileInput } from "@/domain/profile";
 import type { ServiceRecord } from "@/domain/service-record";
 import type { SqlExecutor } from "./database";
-import { insertEntries } from "./entry-repository";
-import { insertEntryTypes } from "./entry-type-repository";
-import { insertNotes } from "./note-repository";
-import { insertProfile } from "./profile-repository";
+import { insertEntries, listEntries } from "./entry-repository";
+import { insertEntryTypes, listEntryTypes } from "./entry-type-repository";
+import { insertNotes, listNotes } from "./note-repository";
+import { findProfile, insertProfile } from "./profile-repository";
 
-// Each function here writes several tables, so its caller must provide a transaction.
+// Each function here spans several tables, so its caller must provide a transaction.
+
+/** Leaves out deleted entries. Fails if no profile exists. */
+export async function getServiceRecord(sql: SqlExecutor): Promise<ServiceRecord> {
+  const profile = await findProfile(sql);
+  if (!profile) {
+    throw new Error("getServiceRecord requires a stored profile");
+  }
+  return {
+    profile,
+    entryTypes: await listEntryTypes(sql),
+    entries: await listEntries(sql),
+    notes: await listNotes(sql),
+  };
+}
 
 async function insertServiceRecord(sql: SqlExecutor, record: ServiceRecord): Promise<void> {
   await insertProfile(sql, record.profile);
