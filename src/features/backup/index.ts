@@ -1,4 +1,1 @@
-import type { ReactNode } from "react";
-export function BackupScreen(): ReactNode {
-  return null;
-}
+export { BackupScreen } from "./screens/backup-screen";

@@ -24,11 +24,15 @@ const MIN_DATE = `${LIMITS.minEnlistYear}-01-01`;
 const MAX_DATE = "2999-12-31";
 
 const idSchema = z.string().min(1).max(MAX_ID_LENGTH);
-const timestampSchema = z.iso.datetime();
 const shortTextSchema = z.string().max(LIMITS.maxShortTextLength);
 const dateSchema = z.iso
   .date()
   .refine((date) => date >= MIN_DATE && date <= MAX_DATE, `Expected ${MIN_DATE} to ${MAX_DATE}`);
+// Timestamps are sorted as strings, so each is converted to UTC with milliseconds.
+const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .refine((timestamp) => timestamp < MAX_DATE, `Expected a timestamp before ${MAX_DATE}`)
+  .transform((timestamp) => new Date(timestamp).toISOString());
 
 const profileSchema: z.ZodType<Profile> = z.object({
   id: idSchema,

@@ -1,7 +1,9 @@
+import { lightFormat } from "date-fns";
 import type { Database } from "@/db/database";
 import { getServiceRecord } from "@/db/service-record-repository";
 import { getSyncConfig } from "@/db/sync-config-repository";
 import { useSettingsStore } from "@/store/settings-store";
+import type { SharedFile } from "../files";
 import {
   assertSupportedSize,
   BACKUP_FORMAT,
@@ -27,4 +29,12 @@ export async function createBackupJson(database: Database): Promise<string> {
   const json = JSON.stringify(backup);
   assertSupportedSize(countUtf8Bytes(json));
   return json;
+}
+
+export async function createBackupFile(database: Database): Promise<SharedFile> {
+  return {
+    baseName: `reveille-backup-${lightFormat(new Date(), "yyyy-MM-dd-HHmm")}`,
+    format: "json",
+    content: await createBackupJson(database),
+  };
 }

@@ -1,0 +1,21 @@
+import { openTab } from "./actions";
+
+/** Presses the first button whose accessible name starts with `prefix`. */
+export function pressButtonWithPrefix(page, prefix) {
+  return page
+    .getByRole("button", { name: new RegExp(`^${prefix}`) })
+    .first()
+    .click();
+}
+
+export async function openBackup(page, t) {
+  await openTab(page, t("app.tabs.More"));
+  await pressButtonWithPrefix(page, t("app.screens.Backup"));
+}
+
+/** `file` is a path, or an object with `name`, `mimeType` and `buffer`. */
+export async function pickBackupFile(page, t, file) {
+  const fileChooser = page.waitForEvent("filechooser");
+  await pressButtonWithPrefix(page, t("backup.files.restoreFile.label"));
+  await (await fileChooser).setFiles(file);
+}

@@ -1,0 +1,18 @@
+import type { BackupMeta } from "@/domain/backup-meta";
+import type { PickedFile } from "../files";
+import type { BackupClient } from "../google/backup-client";
+import { assertSupportedSize, assertSupportedVersion, type Backup } from "./backup-format";
+import { parseBackup } from "./parse-backup";
+
+// Both functions check the size first, so that an oversized file is never loaded into memory.
+
+export async function readBackupFile(file: PickedFile): Promise<Backup> {
+  assertSupportedSize(file.sizeBytes);
+  return parseBackup(await file.readText());
+}
+
+export async function readDriveBackup(client: BackupClient, meta: BackupMeta): Promise<Backup> {
+  assertSupportedVersion(meta.schemaVersion);
+  assertSupportedSize(meta.sizeBytes);
+  return parseBackup(await client.downloadBackup(meta.fileId));
+}
