@@ -73,6 +73,15 @@ describe("restoring from Drive", () => {
     expect(screen.getByText("Backup restored")).toBeOnTheScreen();
   });
 
+  it("restores the chosen backup, not the newest", async () => {
+    await renderSignedInBackup();
+
+    await pressButton("Restore backup, 31 Dec 2026, 18:05");
+    await pressButton("Restore");
+
+    expect(getCountdownLabel()).toBe("0 days left, 100% served");
+  });
+
   it("requests a sync", async () => {
     await renderSignedInBackup();
     const { requestCount } = useSyncRequestStore.getState();

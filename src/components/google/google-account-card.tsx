@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useIsCompactLayout } from "@/hooks/use-is-compact-layout";
 import { useServices } from "@/hooks/use-services";
 import { showMessage } from "@/store/snackbar-store";
 import { Card, IconButton, IconTile, ListRow } from "../ui";
@@ -9,6 +10,7 @@ type Props = { email: string; onSignOut: () => Promise<void> };
 export function GoogleAccountCard({ email, onSignOut }: Props): ReactNode {
   const { t } = useTranslation();
   const { requestConfirmation } = useServices();
+  const isCompact = useIsCompactLayout();
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -26,7 +28,7 @@ export function GoogleAccountCard({ email, onSignOut }: Props): ReactNode {
   return (
     <Card>
       <ListRow
-        leading={<IconTile icon="logo-google" />}
+        leading={!isCompact && <IconTile icon="logo-google" />}
         title={t("google.account")}
         subtitle={email}
         trailing={

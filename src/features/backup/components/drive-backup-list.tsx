@@ -1,7 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, Icon, ListCard, ListRow, Section } from "@/components/ui";
+import { GoogleErrorNotice } from "@/components/google/google-error-notice";
+import { AppText, Button, Icon, ListCard, ListRow, Section } from "@/components/ui";
 import { useToday } from "@/hooks/use-clock";
+import { getGoogleErrorCode } from "@/services/google/google-error";
+import { isAccessError } from "../access-error";
 import type { DriveActions } from "../hooks/use-drive-actions";
 import type { DriveList } from "../hooks/use-drive-list";
 import type { Task } from "../hooks/use-task-runner";
@@ -25,6 +28,7 @@ export function DriveBackupList({ list, actions, activeTask, isDisabled }: Props
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const hasBackups = list.backups.length > 0;
   const hiddenCount = list.backups.length - rowCount;
+  const canRetry = list.error !== null && !isAccessError(list.error);
 
   const cacheCaption = hasBackups && !list.isLoaded && (
     <AppText variant="label" tone="neutral">
@@ -34,27 +38,44 @@ export function DriveBackupList({ list, actions, activeTask, isDisabled }: Props
 
   return (
     <Section title={t("backup.list.title")} trailing={cacheCaption}>
-      <ListCard>
-        {!hasBackups && <EmptyListRow list={list} />}
-        {list.backups.slice(0, rowCount).map((meta) => (
-          <DriveBackupRow
-            key={meta.fileId}
-            meta={meta}
-            today={today}
-            actions={actions}
-            activeTask={activeTask}
-            isDisabled={isDisabled}
+      {canRetry && (
+        <>
+          <GoogleErrorNotice
+            code={getGoogleErrorCode(list.error)}
+            message={t("backup.list.failed")}
           />
-        ))}
-        {hiddenCount > 0 && (
-          <ListRow
-            title={t("backup.list.olderCount", { count: hiddenCount })}
-            titleTone="brand"
-            trailing={<Icon name="chevron-down" size={18} />}
-            onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+          <Button
+            variant="secondary"
+            size="small"
+            icon="refresh"
+            label={t("backup.list.retry")}
+            onPress={list.refreshList}
           />
-        )}
-      </ListCard>
+        </>
+      )}
+      {(hasBackups || !canRetry) && (
+        <ListCard>
+          {!hasBackups && <EmptyListRow list={list} />}
+          {list.backups.slice(0, rowCount).map((meta) => (
+            <DriveBackupRow
+              key={meta.fileId}
+              meta={meta}
+              today={today}
+              actions={actions}
+              activeTask={activeTask}
+              isDisabled={isDisabled}
+            />
+          ))}
+          {hiddenCount > 0 && (
+            <ListRow
+              title={t("backup.list.olderCount", { count: hiddenCount })}
+              titleTone="brand"
+              trailing={<Icon name="chevron-down" size={18} />}
+              onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+            />
+          )}
+        </ListCard>
+      )}
     </Section>
   );
 }

@@ -7,7 +7,6 @@ import { Button } from "@/components/ui";
 import type { GoogleAccess } from "@/hooks/use-google-access";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useOptionalProfile } from "@/hooks/use-stored-data";
-import { getGoogleErrorCode } from "@/services/google/google-error";
 import { isAccessError } from "../access-error";
 import { useDriveActions } from "../hooks/use-drive-actions";
 import { useDriveList } from "../hooks/use-drive-list";
@@ -26,7 +25,6 @@ export function DriveSection({ access, email, runner, onRestore }: Props): React
   const actions = useDriveActions(list, runner, onRestore);
 
   const isSignInRequired = isOnline && [list.error, runner.failure?.error].some(isAccessError);
-  const canRetryList = isOnline && !isSignInRequired && list.error !== null;
   const isUploading = runner.activeTask?.type === "upload";
   const isDisabled = !isOnline || isSignInRequired || runner.activeTask !== null;
 
@@ -63,20 +61,6 @@ export function DriveSection({ access, email, runner, onRestore }: Props): React
         activeTask={runner.activeTask}
         isDisabled={isDisabled}
       />
-      {canRetryList && (
-        <>
-          <GoogleErrorNotice
-            code={getGoogleErrorCode(list.error)}
-            message={t("backup.list.failed")}
-          />
-          <Button
-            variant="secondary"
-            icon="refresh"
-            label={t("backup.list.retry")}
-            onPress={list.refreshList}
-          />
-        </>
-      )}
     </>
   );
 }

@@ -13,6 +13,7 @@ export type DriveList = {
   /** Whether Drive has confirmed `backups` since the screen opened. */
   isLoaded: boolean;
   isRefreshing: boolean;
+  /** The error of the last refresh; `null` during the next one and while offline. */
   error: Error | null;
   refreshList: () => void;
   /** Applies a change that Drive has accepted, without another request. */
@@ -23,6 +24,7 @@ export type DriveList = {
 export function useDriveList(email: string): DriveList {
   const { database, backupClient } = useServices();
   const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
   const queryKey = [...queryKeys.driveBackups, email];
 
   async function cacheList(backups: BackupMeta[]): Promise<void> {
@@ -42,7 +44,7 @@ export function useDriveList(email: string): DriveList {
       await cacheList(backups);
       return backups;
     },
-    enabled: useIsOnline(),
+    enabled: isOnline,
     staleTime: 0,
     gcTime: 0,
   });
@@ -51,7 +53,7 @@ export function useDriveList(email: string): DriveList {
     backups: useBackupMeta(),
     isLoaded: isSuccess,
     isRefreshing: isFetching,
-    error: isFetching ? null : error,
+    error: isOnline && !isFetching ? error : null,
     refreshList: () => void refetch(),
     async patchList(getBackups) {
       // Waits for a request in flight, whose older list would otherwise overwrite the change.
