@@ -1,4 +1,1 @@
-import type { ReactNode } from "react";
-export function SettingsScreen(): ReactNode {
-  return null;
-}
+export { SettingsScreen } from "./screens/settings-screen";
