@@ -1,7 +1,8 @@
 import { randomUUID } from "expo-crypto";
+import type { IsoTimestamp } from "@/domain/dates";
 import type { EntryType, EntryTypeInput } from "@/domain/entry-type";
 import type { SqlExecutor } from "./database";
-import { insertRows, type SqlRow } from "./statements";
+import { insertRows, selectOneRow, type SqlRow } from "./statements";
 
 const COLUMNS = ["id", "kind", "label", "builtIn", "color", "isDeductedFromAllowance"] as const;
 
@@ -26,4 +27,46 @@ export async function createEntryType(sql: SqlExecutor, input: EntryTypeInput): 
   const entryType: EntryType = { ...input, id: randomUUID(), builtIn: false };
   await insertEntryTypes(sql, [entryType]);
   return entryType;
+}
+
+export async function updateEntryType(sql: SqlExecutor, entryType: EntryType): Promise<void> {
+  const { id, label, color, isDeductedFromAllowance } = entryType;
+  await sql.runAsync(
+    "UPDATE entryTypes SET label = ?, color = ?, isDeductedFromAllowance = ? WHERE id = ?",
+    [label, color, isDeductedFromAllowance, id],
+  );
+}
+
+/** Marks the entries of `typeId` that have a calendar event as `pending`, and returns their ids. */
+export async function markTypeEventsPending(
+  sql: SqlExecutor,
+  typeId: string,
+  updatedAt: IsoTimestamp,
+): Promise<string[]> {
+  const rows = await sql.getAllAsync<{ id: string }>(
+    `UPDATE entries SET syncState = 'pending', updatedAt = ?
+     WHERE type = ? AND calendarEventId IS NOT NULL
+     RETURNING id`,
+    [updatedAt, typeId],
+  );
+  return rows.map((row) => row.id);
+}
+
+/**
+ * Deletes the type only if `entryCount` is 0. The count includes a deleted entry that can still be
+ * undone. The caller must provide a transaction.
+ */
+export async function deleteUnusedEntryType(
+  sql: SqlExecutor,
+  id: string,
+): Promise<{ entryCount: number }> {
+  const usage = await selectOneRow<{ entryCount: number }>(
+    sql,
+    "SELECT count(*) AS entryCount FROM entries WHERE type = ?",
+    [id],
+  );
+  if (usage.entryCount === 0) {
+    await sql.runAsync("DELETE FROM entryTypes WHERE id = ?", [id]);
+  }
+  return usage;
 }

@@ -1,4 +1,1 @@
-import type { ReactNode } from "react";
-export function EntryTypesScreen(): ReactNode {
-  return null;
-}
+export { EntryTypesScreen } from "./screens/entry-types-screen";

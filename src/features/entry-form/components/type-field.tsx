@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { NewTypeDialog } from "@/components/entry-type-dialog/new-type-dialog";
 import { Chip, ChipGroup, FormField } from "@/components/ui";
 import { useEntryTypes } from "@/hooks/use-stored-data";
 import { formatTypeLabel } from "@/i18n";
 import type { EntryForm } from "../hooks/use-entry-form";
-import { NewTypeDialog } from "./new-type-dialog";
 
 type Props = { form: EntryForm };
 
@@ -38,7 +38,6 @@ export function TypeField({ form: { draft, updateDraft } }: Props): ReactNode {
       {isDialogOpen && (
         <NewTypeDialog
           kind={draft.kind}
-          existingLabels={entryTypes.map((entryType) => formatTypeLabel(t, entryType))}
           onCreate={selectCreatedType}
           onDismiss={() => setIsDialogOpen(false)}
         />
