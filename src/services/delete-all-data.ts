@@ -3,8 +3,12 @@ import { DEFAULT_SETTINGS } from "@/domain/settings";
 import { updateSettings } from "@/store/settings-store";
 import { clearSnackbars } from "@/store/snackbar-store";
 import type { RuntimeServices } from "./app-services";
+import { clearReminders } from "./reminders/reminder-tasks";
 
-type Services = Pick<RuntimeServices, "database" | "files" | "googleAuth" | "taskQueue">;
+type Services = Pick<
+  RuntimeServices,
+  "database" | "files" | "googleAuth" | "reminders" | "taskQueue"
+>;
 
 type DeletionResult = {
   isDatabaseErased: boolean;
@@ -24,7 +28,7 @@ async function runStep(step: () => Promise<void>): Promise<boolean> {
 
 /** Removes everything that the app stores on the phone. A failed step does not stop the others. */
 export function deleteAllData(services: Services): Promise<DeletionResult> {
-  const { database, files, googleAuth, taskQueue } = services;
+  const { database, files, googleAuth, reminders, taskQueue } = services;
 
   return taskQueue.enqueue(async () => {
     clearSnackbars();
@@ -32,6 +36,8 @@ export function deleteAllData(services: Services): Promise<DeletionResult> {
       await runStep(() => googleAuth.signOut()),
       await runStep(() => files.clearExportCache()),
       await runStep(() => updateSettings(DEFAULT_SETTINGS)),
+      // The default settings have no reminders, so none can be scheduled after this step.
+      await runStep(() => clearReminders(reminders)),
     ];
     // The database comes last: if the process ends earlier, Settings is still there for a retry.
     const isDatabaseErased = await runStep(() => eraseDatabase(database));

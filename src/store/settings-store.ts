@@ -2,6 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { DEFAULT_SETTINGS, type Settings } from "@/domain/settings";
+import { i18n } from "@/i18n";
+import { showMessage } from "./snackbar-store";
 
 export const useSettingsStore = create<Settings>()(
   persist(() => DEFAULT_SETTINGS, {
@@ -19,4 +21,9 @@ export async function loadSettings(): Promise<void> {
 /** Applies `changes` at once. The promise rejects if AsyncStorage fails to store them. */
 export async function updateSettings(changes: Partial<Settings>): Promise<void> {
   await useSettingsStore.setState(changes);
+}
+
+/** Calls `updateSettings` and reports a failure in a snackbar. */
+export function saveSettings(changes: Partial<Settings>): void {
+  updateSettings(changes).catch(() => showMessage(i18n.t("settings.saveFailed")));
 }

@@ -1,7 +1,2 @@
-import type { ReactNode } from "react";
-export function RemindersScreen(): ReactNode {
-  return null;
-}
-export function ReminderScheduler(): ReactNode {
-  return null;
-}
+export { ReminderScheduler } from "./components/reminder-scheduler";
+export { RemindersScreen } from "./screens/reminders-screen";
