@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import type { IsoTimestamp } from "@/domain/dates";
+import type { SyncState } from "@/domain/entry";
 import type { EntryType, EntryTypeInput } from "@/domain/entry-type";
 import type { SqlExecutor } from "./database";
 import { insertRows, selectOneRow, type SqlRow } from "./statements";
@@ -37,19 +38,23 @@ export async function updateEntryType(sql: SqlExecutor, entryType: EntryType): P
   );
 }
 
-/** Marks the entries of `typeId` that have a calendar event as `pending`, and returns their ids. */
-export async function markTypeEventsPending(
+/**
+ * Records an edit on every entry of `typeId`, and marks those that have a calendar event as
+ * `pending`. Returns the resulting sync states by entry id.
+ */
+export async function markTypeEntriesEdited(
   sql: SqlExecutor,
   typeId: string,
   updatedAt: IsoTimestamp,
-): Promise<string[]> {
-  const rows = await sql.getAllAsync<{ id: string }>(
-    `UPDATE entries SET syncState = 'pending', updatedAt = ?
-     WHERE type = ? AND calendarEventId IS NOT NULL
-     RETURNING id`,
+): Promise<Map<string, SyncState>> {
+  const rows = await sql.getAllAsync<{ id: string; syncState: SyncState }>(
+    `UPDATE entries
+     SET syncState = iif(calendarEventId IS NULL, syncState, 'pending'), updatedAt = ?
+     WHERE type = ?
+     RETURNING id, syncState`,
     [updatedAt, typeId],
   );
-  return rows.map((row) => row.id);
+  return new Map(rows.map((row) => [row.id, row.syncState]));
 }
 
 /**

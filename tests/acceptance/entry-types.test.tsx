@@ -126,6 +126,15 @@ describe("renaming a type", () => {
     expect(await listEntries(database)).toMatchObject([{ syncState }]);
   });
 
+  it("sets updatedAt on its entries", async () => {
+    const { database } = await renderEntryTypes([localDuty]);
+
+    await renameCustomType("Gate");
+
+    const [entry] = await listEntries(database);
+    expect(entry.updatedAt).toMatch(/^2027-01-08T/);
+  });
+
   it("requests a sync", async () => {
     useSyncRequestStore.setState({ requestCount: 0 });
     await renderEntryTypes([syncedDuty]);

@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { markTypeEventsPending, updateEntryType } from "@/db/entry-type-repository";
+import { markTypeEntriesEdited, updateEntryType } from "@/db/entry-type-repository";
 import type { Entry } from "@/domain/entry";
 import type { EntryType, EntryTypeInput } from "@/domain/entry-type";
 import { queryKeys } from "@/hooks/query-keys";
@@ -16,20 +16,21 @@ export function useUpdateEntryType(
     const updatedType = { ...storedType, ...input };
     const updatedAt = new Date().toISOString();
     const isRenamed = input.label !== storedType.label;
-    const pendingIds = await database.runTransaction(async (sql) => {
+    const syncStates = await database.runTransaction(async (sql) => {
       await updateEntryType(sql, updatedType);
       // The label is part of the title of each calendar event.
-      return new Set(isRenamed ? await markTypeEventsPending(sql, storedType.id, updatedAt) : []);
+      return isRenamed ? markTypeEntriesEdited(sql, storedType.id, updatedAt) : null;
     });
 
     queryClient.setQueryData<EntryType[]>(queryKeys.entryTypes, (types = []) =>
       types.map((entryType) => (entryType.id === storedType.id ? updatedType : entryType)),
     );
-    if (pendingIds.size > 0) {
+    if (syncStates) {
       queryClient.setQueryData<Entry[]>(queryKeys.entries, (entries = []) =>
-        entries.map((entry) =>
-          pendingIds.has(entry.id) ? { ...entry, syncState: "pending", updatedAt } : entry,
-        ),
+        entries.map((entry) => {
+          const syncState = syncStates.get(entry.id);
+          return syncState ? { ...entry, syncState, updatedAt } : entry;
+        }),
       );
       requestSync();
     }
