@@ -5,7 +5,7 @@ export function buildNotification(overrides = {}) {
     body: "Sun 10 Jan",
     triggerAt: new Date("2027-01-09T20:00"),
     entryId: "duty-1",
-    channel: { id: "duties", name: "Duties" },
+    channelId: "duties",
     ...overrides,
   };
 }

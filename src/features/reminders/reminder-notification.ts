@@ -18,7 +18,7 @@ export function toReminderNotification(
       body: t(`reminders.milestones.${reminder.milestoneId}.body`),
       triggerAt,
       entryId: null,
-      channel: { id: "milestones", name: t("reminders.channels.milestones") },
+      channelId: "milestones",
     };
   }
 
@@ -34,6 +34,6 @@ export function toReminderNotification(
     ]),
     triggerAt,
     entryId: duty.id,
-    channel: { id: "duties", name: t("reminders.channels.duties") },
+    channelId: "duties",
   };
 }

@@ -1,6 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { AppState, Linking, Platform } from "react-native";
-import type { ReminderService } from "./reminder-service";
+import { i18n } from "@/i18n";
+import type { ReminderNotification, ReminderService } from "./reminder-service";
 
 // From this version, a new install starts without the SCHEDULE_EXACT_ALARM permission.
 const ANDROID_14_API_LEVEL = 34;
@@ -17,6 +18,17 @@ function invalidateAlarmsOnResume(): void {
       subscription.remove();
     }
   });
+}
+
+/** For an existing channel, this updates the name and keeps the user's choices. */
+async function registerChannel(channelId: ReminderNotification["channelId"]): Promise<void> {
+  if (Platform.OS === "android") {
+    await Notifications.setNotificationChannelAsync(channelId, {
+      name: i18n.t(`reminders.channels.${channelId}`),
+      importance: Notifications.AndroidImportance.HIGH,
+      enableVibrate: true,
+    });
+  }
 }
 
 // Without a handler, a notification that is due while the app is open is not shown.
@@ -41,6 +53,8 @@ export const nativeReminderService: ReminderService = {
   async requestPermission() {
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (!granted && canAskAgain) {
+      // expo-notifications requires a channel before the prompt of Android 13 and later.
+      await registerChannel("duties");
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
     }
   },
@@ -60,21 +74,15 @@ export const nativeReminderService: ReminderService = {
     }));
   },
 
-  async scheduleNotification({ id, title, body, triggerAt, entryId, channel }) {
-    if (Platform.OS === "android") {
-      // For an existing channel this updates the name and keeps the user's choices.
-      await Notifications.setNotificationChannelAsync(channel.id, {
-        name: channel.name,
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
+  async scheduleNotification({ id, title, body, triggerAt, entryId, channelId }) {
+    await registerChannel(channelId);
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true, data: entryId === null ? {} : { entryId } },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: triggerAt,
-        channelId: channel.id,
+        channelId,
       },
     });
     currentAlarmIds.add(id);

@@ -6,8 +6,8 @@ export type ReminderNotification = {
   triggerAt: Date;
   /** The duty that a tap opens; `null` for a milestone. */
   entryId: string | null;
-  /** Android lists each channel by `name` in the system settings. */
-  channel: { id: string; name: string };
+  /** Android lets the user choose a sound for each channel, or turn it off. */
+  channelId: "duties" | "milestones";
 };
 
 export type ScheduledNotification = {
