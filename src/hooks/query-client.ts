@@ -8,6 +8,10 @@ import { findProfile } from "@/db/profile-repository";
 import { getSyncConfig } from "@/db/sync-config-repository";
 import { queryKeys } from "./query-keys";
 
+// By default, observers are notified on a timer. A component that rendered before it fired would
+// read new data, such as a deleted profile, while its parent still showed the old.
+notifyManager.setScheduler((notifyObservers) => notifyObservers());
+
 export function createQueryClient(): QueryClient {
   // The default `networkMode` pauses while offline, which would block local reads and writes.
   const sharedOptions = { networkMode: "always", retry: false, gcTime: Infinity } as const;

@@ -1,9 +1,4 @@
-import {
-  defaultScheduler,
-  notifyManager,
-  useQueryClient,
-  type QueryClient,
-} from "@tanstack/react-query";
+import { notifyManager, useQueryClient, type QueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { INITIAL_SYNC_CONFIG } from "@/db/erase-database";
 import { queryKeys } from "@/hooks/query-keys";
@@ -12,9 +7,6 @@ import { deleteAllData } from "@/services/delete-all-data";
 
 /** Unlike a reload from the database, this cannot fail and leave deleted data on the screen. */
 function clearCachedData(queryClient: QueryClient): void {
-  // By default, observers are notified on a timer. A screen that rendered before it fired would
-  // read the empty cache while the navigator still kept it mounted.
-  notifyManager.setScheduler((notifyObservers) => notifyObservers());
   notifyManager.batch(() => {
     queryClient.setQueryData(queryKeys.profile, null);
     queryClient.setQueryData(queryKeys.entries, []);
@@ -23,7 +15,6 @@ function clearCachedData(queryClient: QueryClient): void {
     queryClient.setQueryData(queryKeys.syncConfig, INITIAL_SYNC_CONFIG);
     queryClient.setQueryData(queryKeys.backupMeta, []);
   });
-  notifyManager.setScheduler(defaultScheduler);
 }
 
 /** Returns the function that deletes all data and offers a retry if any step fails. */
