@@ -18,6 +18,8 @@ function createBrowserServices(parameters: URLSearchParams): Partial<AppServices
     setNativeColorScheme(scheme) {
       document.documentElement.style.colorScheme = scheme === "unspecified" ? "light dark" : scheme;
     },
+    // A browser cannot detect a screen reader, so react-native-web always reports one.
+    isScreenReaderEnabled: () => Promise.resolve(parameters.get("screenReader") === "on"),
     DatePicker: BrowserDatePicker,
     TimePicker: BrowserTimePicker,
   };

@@ -1,4 +1,4 @@
-import { Appearance } from "react-native";
+import { AccessibilityInfo, Appearance } from "react-native";
 import { NativeDatePicker, NativeTimePicker } from "@/components/native-pickers";
 import type { AppServices } from "@/services/app-services";
 import { requestNativeConfirmation } from "@/services/confirmation";
@@ -11,6 +11,7 @@ export const nativeServices = {
   reminders: nativeReminderService,
   requestConfirmation: requestNativeConfirmation,
   setNativeColorScheme: (scheme) => Appearance.setColorScheme(scheme),
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   DatePicker: NativeDatePicker,
   TimePicker: NativeTimePicker,
 } satisfies Partial<AppServices>;

@@ -24,6 +24,7 @@ export type AppServices = GoogleServices & {
   reminders: ReminderService;
   requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
   setNativeColorScheme: (scheme: ColorSchemeName) => void;
+  isScreenReaderEnabled: () => Promise<boolean>;
   DatePicker: ComponentType<PickerProps>;
   TimePicker: ComponentType<PickerProps>;
 };

@@ -19,6 +19,7 @@ export function createTestServices(connection) {
     openDatabase: async () => connection,
     requestConfirmation: requestDialogConfirmation,
     setNativeColorScheme: jest.fn(),
+    isScreenReaderEnabled: async () => false,
     DatePicker: TestPicker,
     TimePicker: TestPicker,
   };
