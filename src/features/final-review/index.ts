@@ -1,4 +1,1 @@
-import type { ReactNode } from "react";
-export function FinalReviewScreen(): ReactNode {
-  return null;
-}
+export { FinalReviewScreen } from "./screens/final-review-screen";

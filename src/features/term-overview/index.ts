@@ -1,4 +1,1 @@
-import type { ReactNode } from "react";
-export function TermOverviewScreen(): ReactNode {
-  return null;
-}
+export { TermOverviewScreen } from "./screens/term-overview-screen";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SummaryTiles } from "@/components/summary-tiles";
-import { Button, Screen, ScrollContent, Section, TitleBar } from "@/components/ui";
+import { Button, IconButton, Screen, ScrollContent, Section, TitleBar } from "@/components/ui";
 import { toIsoMonth } from "@/domain/dates";
 import { getMonthlySummary } from "@/domain/stats";
 import { getTermProgress } from "@/domain/term";
@@ -13,6 +13,7 @@ import { useAppNavigation } from "@/navigation/use-app-navigation";
 import { layout, radius, shadows, spacing } from "@/theme";
 import { CountdownCard } from "../components/countdown-card";
 import { NextUpSection } from "../components/next-up-section";
+import { TermOverBanner } from "../components/term-over-banner";
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -31,6 +32,15 @@ export function HomeScreen(): ReactNode {
     />
   );
 
+  const overviewButton = (
+    <IconButton
+      isFilled
+      icon="apps"
+      accessibilityLabel={t("home.openOverview")}
+      onPress={() => navigation.navigate("TermOverview")}
+    />
+  );
+
   return (
     <Screen hasTopInset floatingButton={addButton}>
       <TitleBar
@@ -42,8 +52,12 @@ export function HomeScreen(): ReactNode {
           day: progress.daysServed,
           count: progress.totalDays,
         })}
+        trailing={overviewButton}
       />
       <ScrollContent style={styles.content}>
+        {progress.phase === "over" && (
+          <TermOverBanner onPress={() => navigation.navigate("FinalReview")} />
+        )}
         <CountdownCard enlistDate={profile.enlistDate} progress={progress} />
         <Section title={t("home.thisMonth")}>
           <SummaryTiles summary={getMonthlySummary(entries, toIsoMonth(today))} />

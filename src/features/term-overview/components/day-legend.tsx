@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/components/ui";
+import { DAY_STATES, type TermMonth } from "@/domain/term-days";
+import { createStyleHook, radius, spacing, useTheme } from "@/theme";
+import { CELL_HEIGHTS, CELL_WIDTH, getCellColors } from "../day-cells";
+
+type Props = { months: TermMonth[] };
+
+/** Names the day states that occur in `months`. */
+export function DayLegend({ months }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const cellColors = getCellColors(useTheme());
+  const states = DAY_STATES.filter((state) =>
+    months.some(({ dayStates }) => dayStates.includes(state)),
+  );
+
+  return (
+    <View style={styles.legend}>
+      {states.map((state) => (
+        <View key={state} style={styles.item}>
+          <View
+            style={[
+              styles.cell,
+              { height: CELL_HEIGHTS[state], backgroundColor: cellColors[state] },
+            ]}
+          />
+          <AppText variant="label" tone="neutral" style={styles.label}>
+            {t(`termOverview.dayStates.${state}`)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  legend: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
+    marginTop: spacing.xs,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  item: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 6 },
+  cell: { width: CELL_WIDTH, borderRadius: radius.pill },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,23 @@
+import type { DayState } from "@/domain/term-days";
+import { heroColors, type Theme } from "@/theme";
+import { dayCellColors } from "@/theme/term-colors";
+
+export const CELL_WIDTH = 7;
+
+/** The heights tell the states apart without their colours. */
+export const CELL_HEIGHTS: Record<DayState, number> = {
+  served: 17,
+  today: 24,
+  leave: 8,
+  remaining: 17,
+  extension: 12,
+};
+
+export function getCellColors({ colors }: Theme): Record<DayState, string> {
+  return {
+    ...dayCellColors,
+    served: colors.brand,
+    today: heroColors.gold,
+    remaining: colors.border,
+  };
+}
