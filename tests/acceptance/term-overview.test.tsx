@@ -26,10 +26,10 @@ describe("day grid", () => {
     expect(screen.getAllByText(LEGEND_PATTERN)).toHaveLength(5);
   });
 
-  it("draws a 1,000-day term with five paths", async () => {
+  it("draws a 1,000-day term with one path for each of its three states", async () => {
     await openOverview("2028-01-08", { profile: buildProfile({ termDays: 1000 }) });
 
-    expect(screen.UNSAFE_getAllByType(Path)).toHaveLength(5);
+    expect(screen.UNSAFE_getAllByType(Path)).toHaveLength(3);
   });
 });
 

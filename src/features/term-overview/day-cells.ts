@@ -1,4 +1,4 @@
-import type { DayState } from "@/domain/term-days";
+import { DAY_STATES, type DayState, type TermMonth } from "@/domain/term-days";
 import { heroColors, type Theme } from "@/theme";
 import { dayCellColors } from "@/theme/term-colors";
 
@@ -20,4 +20,8 @@ export function getCellColors({ colors }: Theme): Record<DayState, string> {
     today: heroColors.gold,
     remaining: colors.border,
   };
+}
+
+export function listOccurringStates(months: TermMonth[]): DayState[] {
+  return DAY_STATES.filter((state) => months.some(({ dayStates }) => dayStates.includes(state)));
 }

@@ -2,7 +2,7 @@ import type { ReactNode, RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, Notice } from "@/components/ui";
-import { spacing } from "@/theme";
+import { heroColors, spacing } from "@/theme";
 import type { Playback } from "../hooks/use-playback";
 import { useShareCard } from "../hooks/use-share-card";
 import { useSlideLayout } from "../hooks/use-slide-layout";
@@ -40,7 +40,7 @@ export function ReviewFooter({ playback, cardRef, onClose }: Props): ReactNode {
             label={t("finalReview.previous")}
             isDisabled={playback.slideIndex === 0}
             onPress={playback.showPreviousSlide}
-            style={styles.rowButton}
+            style={[styles.rowButton, !playback.isLastSlide && styles.onGradient]}
           />
         )}
         {playback.isLastSlide ? (
@@ -66,4 +66,5 @@ const styles = StyleSheet.create({
   footer: { alignSelf: "center", gap: spacing.sm, paddingVertical: spacing.md },
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   rowButton: { flexGrow: 1, minWidth: "45%" },
+  onGradient: { backgroundColor: heroColors.track },
 });

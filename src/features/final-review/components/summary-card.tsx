@@ -13,7 +13,7 @@ type CardTextProps = TextProps & { variant: keyof typeof TEXT_STYLES; scale: num
 /** The card width at which the sizes in this file apply. */
 const BASE_WIDTH = 360;
 const MAX_SHORT_VALUE_LENGTH = 12;
-const LINE_HEIGHT_EM = 1.25;
+const LINE_HEIGHT_EM = 1.36;
 const TEXT_STYLES = {
   number: { fontFamily: fonts.extraBold, fontSize: 100, color: heroColors.gold },
   unit: { fontFamily: fonts.extraBold, fontSize: 27, color: heroColors.text },
@@ -36,8 +36,8 @@ function CardText({ variant, scale, style, ...textProps }: CardTextProps): React
 }
 
 /**
- * Every size is proportional to `width`, so the shared image is the same on every phone. The corners
- * are square, because messaging apps fill transparent pixels with black or white.
+ * Every size is proportional to `width`, so the shared image is the same on every phone. The
+ * corners are square, because messaging apps fill transparent pixels with black or white.
  */
 export function SummaryCard({ content, width, ref }: Props): ReactNode {
   const { t } = useTranslation();
@@ -70,14 +70,14 @@ export function SummaryCard({ content, width, ref }: Props): ReactNode {
           <Icon name="medal" size={28 * scale} color={heroColors.gold} />
         </View>
         <View accessible role="heading" aria-label={`${content.dayCount} ${content.unit}`}>
-          <CardText variant="number" scale={scale} style={{ marginVertical: -12 * scale }}>
+          <CardText variant="number" scale={scale} style={{ marginVertical: -18 * scale }}>
             {content.dayCount}
           </CardText>
           <CardText variant="unit" scale={scale}>
             {content.unit}
           </CardText>
         </View>
-        <View style={[styles.stats, { rowGap: 18 * scale, paddingVertical: 20 * scale }]}>
+        <View style={[styles.stats, { rowGap: 16 * scale, paddingVertical: 20 * scale }]}>
           {stats}
         </View>
         <View style={[styles.row, { gap: 8 * scale }]}>

@@ -8,6 +8,9 @@ import { goldGradient, onGoldColor } from "@/theme/term-colors";
 
 type Props = { onPress: () => void };
 
+// At a larger scale, a single word no longer fits between the two icons.
+const MAX_FONT_SCALE = 1.4;
+
 export function TermOverBanner({ onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const title = t("home.termOver");
@@ -23,10 +26,10 @@ export function TermOverBanner({ onPress }: Props): ReactNode {
       >
         <Icon name="medal" size={30} color={onGoldColor} />
         <View style={styles.text}>
-          <AppText variant="section" color={onGoldColor}>
+          <AppText variant="section" color={onGoldColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {title}
           </AppText>
-          <AppText variant="control" color={onGoldColor}>
+          <AppText variant="control" color={onGoldColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {message}
           </AppText>
         </View>

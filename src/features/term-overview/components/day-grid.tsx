@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { AppText } from "@/components/ui";
-import { DAY_STATES, type DayState, type TermDays, type TermMonth } from "@/domain/term-days";
+import type { DayState, TermDays, TermMonth } from "@/domain/term-days";
 import { formatDate } from "@/i18n";
 import { spacing, useTheme } from "@/theme";
-import { CELL_HEIGHTS, CELL_WIDTH, getCellColors } from "../day-cells";
+import { CELL_HEIGHTS, CELL_WIDTH, getCellColors, listOccurringStates } from "../day-cells";
 
 type Props = { termDays: TermDays };
 
@@ -72,7 +72,7 @@ export function DayGrid({ termDays: { months, progress } }: Props): ReactNode {
           viewBox={`0 0 ${MAX_DAYS_PER_MONTH * COLUMN_WIDTH} ${height}`}
           preserveAspectRatio="none"
         >
-          {DAY_STATES.map((state) => (
+          {listOccurringStates(months).map((state) => (
             <Path
               key={state}
               d={buildCellPath(months, state)}

@@ -2,24 +2,20 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui";
-import { DAY_STATES, type TermMonth } from "@/domain/term-days";
+import type { TermMonth } from "@/domain/term-days";
 import { createStyleHook, radius, spacing, useTheme } from "@/theme";
-import { CELL_HEIGHTS, CELL_WIDTH, getCellColors } from "../day-cells";
+import { CELL_HEIGHTS, CELL_WIDTH, getCellColors, listOccurringStates } from "../day-cells";
 
 type Props = { months: TermMonth[] };
 
-/** Names the day states that occur in `months`. */
 export function DayLegend({ months }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const cellColors = getCellColors(useTheme());
-  const states = DAY_STATES.filter((state) =>
-    months.some(({ dayStates }) => dayStates.includes(state)),
-  );
 
   return (
     <View style={styles.legend}>
-      {states.map((state) => (
+      {listOccurringStates(months).map((state) => (
         <View key={state} style={styles.item}>
           <View
             style={[

@@ -30,5 +30,5 @@ export function SummarySlide({ review, entrance, cardRef }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { marginVertical: "auto", borderRadius: radius.hero, overflow: "hidden" },
+  frame: { borderRadius: radius.hero, overflow: "hidden" },
 });
