@@ -14,8 +14,6 @@ const MONTHS_PER_YEAR = 12;
 const MAX_DAYS_PER_MONTH = 31;
 const COLUMN_WIDTH = 9;
 const ROW_HEIGHT = 24;
-// The rows have a fixed height, so their labels scale only slightly.
-const MAX_FONT_SCALE = 1.3;
 
 /** Returns one vertical line for each day in `state`. Round caps make each line a pill. */
 function buildCellPath(months: TermMonth[], state: DayState): string {
@@ -42,15 +40,15 @@ export function DayGrid({ termDays: { months, progress } }: Props): ReactNode {
   const rowLabels = months.map(({ month }) => {
     const isYearLabel = hasRepeatedMonths && month.endsWith("-01");
     return (
-      <View key={month} style={styles.rowLabel}>
-        <AppText
-          variant="label"
-          tone={isYearLabel ? "brand" : "neutral"}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {formatDate(month, isYearLabel ? "year" : "shortMonth")}
-        </AppText>
-      </View>
+      <AppText
+        key={month}
+        variant="label"
+        tone={isYearLabel ? "brand" : "neutral"}
+        allowFontScaling={false}
+        style={styles.rowLabel}
+      >
+        {formatDate(month, isYearLabel ? "year" : "shortMonth")}
+      </AppText>
     );
   });
 
@@ -89,6 +87,6 @@ export function DayGrid({ termDays: { months, progress } }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", gap: spacing.sm },
-  rowLabel: { height: ROW_HEIGHT, justifyContent: "center" },
+  rowLabel: { height: ROW_HEIGHT, lineHeight: ROW_HEIGHT },
   cells: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from "react";
+import { useDeferredValue, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Screen, ScrollContent, TitledCard } from "@/components/ui";
 import { listMilestones } from "@/domain/milestones";
@@ -19,6 +19,8 @@ export function TermOverviewScreen(): ReactNode {
   const today = useToday();
   const termDays = useMemo(() => getTermDays(profile, entries, today), [profile, entries, today]);
   const milestones = useMemo(() => listMilestones(profile, entries), [profile, entries]);
+  // The list starts below the grid, so it mounts after the first frame.
+  const visibleMilestones = useDeferredValue(milestones, []);
   const { phase, daysServed, totalDays } = termDays.progress;
 
   const reviewButton = phase !== "beforeEnlistment" && (
@@ -41,7 +43,9 @@ export function TermOverviewScreen(): ReactNode {
           <DayLegend months={termDays.months} />
         </TitledCard>
         {phase !== "over" && <DaysLeftCard termDays={termDays} />}
-        {milestones.length > 0 && <MilestoneList milestones={milestones} today={today} />}
+        {visibleMilestones.length > 0 && (
+          <MilestoneList milestones={visibleMilestones} today={today} />
+        )}
       </ScrollContent>
     </Screen>
   );
