@@ -23,16 +23,16 @@ const COLUMNS = [
   "createdAt",
   "updatedAt",
 ] as const;
-const COLUMN_LIST = COLUMNS.join(", ");
+export const ENTRY_COLUMN_LIST = COLUMNS.join(", ");
 
-function toEntry(row: SqlRow<Entry>): Entry {
+export function toEntry(row: SqlRow<Entry>): Entry {
   return { ...row, extendsTerm: row.extendsTerm === 1, syncToCalendar: row.syncToCalendar === 1 };
 }
 
 /** Returns the entries that are not deleted, newest first. */
 export async function listEntries(sql: SqlExecutor): Promise<Entry[]> {
   const rows = await sql.getAllAsync<SqlRow<Entry>>(
-    `SELECT ${COLUMN_LIST} FROM entries WHERE deleted = 0`,
+    `SELECT ${ENTRY_COLUMN_LIST} FROM entries WHERE deleted = 0`,
     [],
   );
   return sortNewestFirst(rows.map(toEntry));
@@ -66,7 +66,7 @@ export async function updateEntry(sql: SqlExecutor, id: string, input: EntryInpu
          syncState = iif(? OR calendarEventId IS NOT NULL, 'pending', 'none'),
          updatedAt = ?
      WHERE id = ? AND deleted = 0
-     RETURNING ${COLUMN_LIST}`,
+     RETURNING ${ENTRY_COLUMN_LIST}`,
     [...inputValues, input.syncToCalendar, new Date().toISOString(), id],
   );
   return toEntry(row);
@@ -106,7 +106,7 @@ export async function undoEntryDeletion(sql: SqlExecutor, id: string): Promise<E
     sql,
     `UPDATE entries SET deleted = 0, canUndoDelete = 0
      WHERE id = ? AND canUndoDelete = 1
-     RETURNING ${COLUMN_LIST}`,
+     RETURNING ${ENTRY_COLUMN_LIST}`,
     [id],
   );
   return toEntry(row);

@@ -1,7 +1,2 @@
-import type { ReactNode } from "react";
-export function CalendarSyncScreen(): ReactNode {
-  return null;
-}
-export function AutoSync(): ReactNode {
-  return null;
-}
+export { AutoSync } from "./components/auto-sync";
+export { CalendarSyncScreen } from "./screens/calendar-sync-screen";
