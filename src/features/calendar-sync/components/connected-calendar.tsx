@@ -37,11 +37,10 @@ export function ConnectedCalendar({ access }: Props): ReactNode {
   const isBusy = isSyncing || isRunning;
   const isSignInRequired = access.email === null || isAccessRefusal(summary.errorCode);
   const errorCode = isSignInRequired ? (access.signInErrorCode ?? "notGranted") : summary.errorCode;
-  const noticeCode = isOnline ? errorCode : "offline";
 
   return (
     <>
-      {noticeCode && <SyncNotice code={noticeCode} failedEntryCount={summary.counts.error} />}
+      <SyncNotice errorCode={errorCode} failedEntryCount={summary.counts.error} />
       <SyncStatusCard summary={summary} isSyncing={isBusy} />
       {isSignInRequired && !isBusy ? (
         <GoogleSignInButton access={access} onSignedIn={syncNow} />

@@ -2,31 +2,36 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { GoogleErrorNotice } from "@/components/google/google-error-notice";
 import { Notice } from "@/components/ui";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { useSyncConfig } from "@/hooks/use-stored-data";
 import { isPostponement } from "@/services/calendar-sync/sync-errors";
 import type { GoogleErrorCode } from "@/services/google/google-error";
 
-type Props = { code: GoogleErrorCode; failedEntryCount: number };
+type Props = { errorCode: GoogleErrorCode | null; failedEntryCount: number };
 
-/** Explains why the connected calendar is not up to date. */
-export function SyncNotice({ code, failedEntryCount }: Props): ReactNode {
+/** Explains what, if anything, keeps the connected calendar from being updated. */
+export function SyncNotice({ errorCode, failedEntryCount }: Props): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { autoSync } = useSyncConfig();
   const postponedMessage = t(`calendarSync.postponed.${autoSync ? "automatic" : "manual"}`);
 
-  if (code === "offline") {
-    return <GoogleErrorNotice code={code} message={postponedMessage} />;
+  if (!isOnline) {
+    return <GoogleErrorNotice code="offline" message={postponedMessage} />;
   }
-  if (isPostponement(code)) {
+  if (errorCode === null) {
+    return null;
+  }
+  if (isPostponement(errorCode)) {
     return (
       <Notice
         severity="warning"
-        title={t("google.errors.unavailable.title")}
+        title={t("calendarSync.postponed.title")}
         message={postponedMessage}
       />
     );
   }
-  if (code === "unexpected" && failedEntryCount > 0) {
+  if (errorCode === "unexpected" && failedEntryCount > 0) {
     return (
       <Notice
         severity="error"
@@ -35,5 +40,5 @@ export function SyncNotice({ code, failedEntryCount }: Props): ReactNode {
       />
     );
   }
-  return <GoogleErrorNotice code={code} />;
+  return <GoogleErrorNotice code={errorCode} />;
 }
