@@ -60,7 +60,7 @@ const ACTIONS = {
 };
 
 function runCommand(fixture, command) {
-  // Distinct `createdAt` values keep the order of a backup's entries independent of their random ids.
+  // With distinct `createdAt` values, random ids cannot affect the order of a backup's entries.
   jest.advanceTimersByTime(1);
   return ACTIONS[command.name](fixture, command);
 }
