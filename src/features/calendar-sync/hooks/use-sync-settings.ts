@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { updateSyncConfig } from "@/db/sync-config-repository";
+import type { SyncConfig } from "@/domain/sync-config";
 import { queryKeys } from "@/hooks/query-keys";
 import { useServices } from "@/hooks/use-services";
 import { disconnectCalendar } from "@/services/calendar-sync/calendar-connection";
@@ -18,12 +19,17 @@ export function useSyncSettings(): SyncSettings {
   const queryClient = useQueryClient();
 
   async function showWriteResult(write: Promise<void>): Promise<void> {
-    try {
-      await write;
-      await queryClient.invalidateQueries({ queryKey: queryKeys.syncConfig, exact: true });
-    } catch {
-      showMessage(t("calendarSync.writeFailed"));
-    }
+    await write.catch(() => showMessage(t("calendarSync.writeFailed")));
+    await queryClient.invalidateQueries({ queryKey: queryKeys.syncConfig, exact: true });
+  }
+
+  function setAutoSync(autoSync: boolean): Promise<void> {
+    // The switch moves before the write, and moves back if the write fails.
+    queryClient.setQueryData<SyncConfig>(
+      queryKeys.syncConfig,
+      (config) => config && { ...config, autoSync },
+    );
+    return showWriteResult(updateSyncConfig(database, { autoSync }));
   }
 
   const { runAction: confirmDisconnect } = useExclusiveAction(async () => {
@@ -39,8 +45,5 @@ export function useSyncSettings(): SyncSettings {
     }
   });
 
-  return {
-    setAutoSync: (autoSync) => showWriteResult(updateSyncConfig(database, { autoSync })),
-    confirmDisconnect,
-  };
+  return { setAutoSync, confirmDisconnect };
 }
