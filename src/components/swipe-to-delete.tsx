@@ -66,7 +66,7 @@ export function SwipeToDelete({ itemId, itemLabel, onDelete, children }: Props):
   }
 
   const panGesture = Gesture.Pan()
-    .withTestId(`swipe-${itemId}`)
+    .withTestId(`swipe-${itemLabel}`)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => {

@@ -4,6 +4,7 @@ export const queryKeys = {
   entryTypes: ["entryTypes"],
   notes: ["notes"],
   syncConfig: ["syncConfig"],
+  tombstoneCount: ["syncConfig", "tombstoneCount"],
   backupMeta: ["backupMeta"],
   /** The prefix of every query that depends on the Google session. */
   google: ["google"],

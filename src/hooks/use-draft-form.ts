@@ -1,13 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef, useState } from "react";
 import {
-  get,
   useForm,
   useFormState,
   useWatch,
   type DefaultValues,
   type FieldValues,
-  type Path,
 } from "react-hook-form";
 import type { z } from "zod";
 import { formatValidationMessage } from "@/i18n";
@@ -28,7 +26,7 @@ export type DraftForm<Draft extends FieldValues> = {
   hasErrors: boolean;
   saveStatus: SaveStatus;
   /** Returns the translated validation message of `field`. */
-  getError: (field: Path<Draft>) => string | undefined;
+  getError: (field: keyof Draft) => string | undefined;
   updateDraft: (changes: Partial<Draft>) => void;
   submitDraft: () => Promise<void>;
 };
@@ -68,9 +66,9 @@ export function useDraftForm<Draft extends FieldValues, Output>(
     }
   }
 
-  function getError(field: Path<Draft>): string | undefined {
-    const message: string | undefined = get(errors, field)?.message;
-    return message && formatValidationMessage(message);
+  function getError(field: keyof Draft): string | undefined {
+    const message = errors[field]?.message;
+    return typeof message === "string" ? formatValidationMessage(message) : undefined;
   }
 
   function updateDraft(changes: Partial<Draft>): void {

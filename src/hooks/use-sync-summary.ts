@@ -24,14 +24,12 @@ function countSyncStates(entries: Entry[], tombstoneCount: number): SyncSummary[
   return counts;
 }
 
-export const TOMBSTONE_COUNT_QUERY_KEY = [...queryKeys.syncConfig, "tombstoneCount"];
-
 export function useSyncSummary(): SyncSummary {
   const { database } = useServices();
   const { calendarId, lastError, lastSyncAt } = useSyncConfig();
   const entries = useEntries();
   const { data: tombstoneCount = 0 } = useQuery({
-    queryKey: TOMBSTONE_COUNT_QUERY_KEY,
+    queryKey: queryKeys.tombstoneCount,
     queryFn: () => countTombstones(database),
     enabled: calendarId !== null,
   });

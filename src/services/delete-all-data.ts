@@ -3,6 +3,7 @@ import { DEFAULT_SETTINGS } from "@/domain/settings";
 import { updateSettings } from "@/store/settings-store";
 import { clearSnackbars } from "@/store/snackbar-store";
 import type { RuntimeServices } from "./app-services";
+import { disconnectCalendar } from "./calendar-sync/calendar-connection";
 import { clearReminders } from "./reminders/reminder-tasks";
 
 type Services = Pick<
@@ -27,8 +28,11 @@ async function runStep(step: () => Promise<void>): Promise<boolean> {
 }
 
 /** Removes everything that the app stores on the phone. A failed step does not stop the others. */
-export function deleteAllData(services: Services): Promise<DeletionResult> {
+export async function deleteAllData(services: Services): Promise<DeletionResult> {
   const { database, files, googleAuth, reminders, taskQueue } = services;
+
+  // Stops a running sync, which would otherwise delay this task.
+  await runStep(() => disconnectCalendar(database));
 
   return taskQueue.enqueue(async () => {
     clearSnackbars();

@@ -1,7 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { getServiceRecord } from "@/db/service-record-repository";
 import { useSyncRequestStore } from "@/store/sync-request-store";
-import { fillInput, getCountdownLabel, openTab, pressButton } from "@tests/support/actions";
+import {
+  deleteRow,
+  fillInput,
+  getCountdownLabel,
+  openTab,
+  pressButton,
+} from "@tests/support/actions";
 import {
   deferResponse,
   listBackupDates,
@@ -94,7 +100,7 @@ describe("restoring from Drive", () => {
   it("drops a pending Undo", async () => {
     await renderApp({ record: RECORD });
     await openTab("Log");
-    await pressButton("Delete Guard");
+    await deleteRow("Guard");
     await openBackup();
     await pressButton("Sign in with Google");
     expect(screen.getByText("Undo")).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { advanceTime, fillInput, openTab, pressButton } from "@tests/support/actions";
+import { advanceTime, deleteRow, fillInput, openTab, pressButton } from "@tests/support/actions";
 import { buildDuty, buildLeave, buildNote, buildRecord } from "@tests/support/builders";
 import { renderApp } from "@tests/support/render-app";
 import { deleteAllData, openSettings } from "@tests/support/settings-actions";
@@ -55,7 +55,7 @@ describe("Delete all data", () => {
   it("removes a pending Undo", async () => {
     await renderApp({ record });
     await openTab("Log");
-    await pressButton("Delete Guard");
+    await deleteRow("Guard");
     await openSettings();
 
     await deleteAllData();

@@ -4,6 +4,7 @@ import { listEntryTypes } from "@/db/entry-type-repository";
 import { BUILT_IN_ENTRY_TYPES } from "@/domain/entry-type";
 import { useSyncRequestStore } from "@/store/sync-request-store";
 import {
+  deleteRow,
   fillInput,
   openTab,
   pressButton,
@@ -173,7 +174,7 @@ describe("deleting a type", () => {
   it("counts a deleted entry that can still be undone", async () => {
     await renderRecord([localDuty]);
     await openTab("Log");
-    await pressButton("Delete Outpost");
+    await deleteRow("Outpost");
     await openEntryTypes();
 
     await deleteCustomType();

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { advanceTime, openTab, pressButton } from "@tests/support/actions";
+import { advanceTime, deleteRow, openTab, pressButton } from "@tests/support/actions";
 import { buildDuty, buildLeave, buildPenalty, buildRecord } from "@tests/support/builders";
 import { renderApp } from "@tests/support/render-app";
 import { getDisplayedRows, readWorkbook } from "@tests/support/workbook";
@@ -43,7 +43,7 @@ describe("acceptance check 8: export", () => {
   it("omits an entry whose deletion can still be undone", async () => {
     const shareFile = await renderExport();
     await openTab("Log");
-    await pressButton("Delete Regular");
+    await deleteRow("Regular");
     await openTab("Stats");
 
     await pressButton("Export to Excel");

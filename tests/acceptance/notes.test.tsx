@@ -1,6 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { listNotes } from "@/db/note-repository";
-import { advanceTime, fillInput, openTab, pressButton, swipeRowLeft } from "@tests/support/actions";
+import {
+  advanceTime,
+  deleteRow,
+  fillInput,
+  openTab,
+  pressButton,
+  swipeRowLeft,
+} from "@tests/support/actions";
 import { buildNote, buildRecord } from "@tests/support/builders";
 import { renderApp } from "@tests/support/render-app";
 
@@ -114,8 +121,7 @@ describe("note deletion", () => {
   it("is stored at once", async () => {
     const { database } = await openNotes();
 
-    await swipeRowLeft(busNote.id);
-    await pressButton("Delete Bus");
+    await deleteRow("Bus");
 
     expect(await listNotes(database)).toEqual([kitNote]);
   });
@@ -131,8 +137,7 @@ describe("note deletion", () => {
 
   it("restores the row on Undo", async () => {
     await openNotes();
-    await swipeRowLeft(kitNote.id);
-    await pressButton("Delete Kit");
+    await deleteRow("Kit");
 
     await pressButton("Undo");
 
@@ -141,7 +146,7 @@ describe("note deletion", () => {
 
   it("stores the identical note on Undo after a double tap on Delete", async () => {
     const { database } = await openNotes();
-    await swipeRowLeft(kitNote.id);
+    await swipeRowLeft("Kit");
     const deleteButton = screen.getByRole("button", { name: "Delete Kit" });
     fireEvent.press(deleteButton);
     fireEvent.press(deleteButton);

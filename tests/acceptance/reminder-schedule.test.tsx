@@ -1,6 +1,6 @@
 import { replaceServiceRecord } from "@/db/service-record-repository";
 import { listDates } from "@/domain/dates";
-import { openTab, pickValue, pressButton, selectOption } from "@tests/support/actions";
+import { deleteRow, openTab, pickValue, pressButton, selectOption } from "@tests/support/actions";
 import { buildDuty, buildRecord } from "@tests/support/builders";
 import { changeAppState, renderApp } from "@tests/support/render-app";
 import {
@@ -28,7 +28,7 @@ async function renderWithReminders(entries = [duty]) {
 
 async function deleteDuty() {
   await openTab("Log");
-  await pressButton("Delete Guard");
+  await deleteRow("Guard");
 }
 
 describe("no stale reminder is left", () => {

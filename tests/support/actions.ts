@@ -49,9 +49,14 @@ export function getCountdownLabel() {
   return screen.getByRole("progressbar").props["aria-label"];
 }
 
-export async function swipeRowLeft(itemId) {
+export async function swipeRowLeft(itemLabel) {
   await act(async () =>
-    fireGestureHandler(getByGestureTestId(`swipe-${itemId}`), [{ translationX: -100 }]),
+    fireGestureHandler(getByGestureTestId(`swipe-${itemLabel}`), [{ translationX: -100 }]),
   );
   await advanceTime();
+}
+
+export async function deleteRow(itemLabel) {
+  await swipeRowLeft(itemLabel);
+  await pressButton(`Delete ${itemLabel}`);
 }

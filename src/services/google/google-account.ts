@@ -3,6 +3,7 @@ import type { SqlExecutor } from "@/db/database";
 import { getSyncConfig, updateSyncConfig } from "@/db/sync-config-repository";
 import { DISCONNECTED_CALENDAR } from "@/domain/sync-config";
 import type { RuntimeServices } from "../app-services";
+import { disconnectCalendar } from "../calendar-sync/calendar-connection";
 import type { GoogleAccount, GoogleFeature } from "./google-auth";
 
 type Services = Pick<RuntimeServices, "database" | "googleAuth" | "taskQueue">;
@@ -45,8 +46,14 @@ export async function signInToGoogle(
   }
 }
 
-export function signOutOfGoogle({ database, googleAuth, taskQueue }: Services): Promise<void> {
-  return taskQueue.enqueue(async () => {
+export async function signOutOfGoogle({
+  database,
+  googleAuth,
+  taskQueue,
+}: Services): Promise<void> {
+  // Stops a running sync, which would otherwise delay this task.
+  await disconnectCalendar(database);
+  await taskQueue.enqueue(async () => {
     await database.runTransaction((sql) => switchAccount(sql, null));
     await googleAuth.signOut();
   });

@@ -1,9 +1,9 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useRef, type ReactNode } from "react";
+import { queryKeys } from "@/hooks/query-keys";
 import { useIsAppActive } from "@/hooks/use-is-app-active";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useSyncConfig } from "@/hooks/use-stored-data";
-import { TOMBSTONE_COUNT_QUERY_KEY } from "@/hooks/use-sync-summary";
 import { useSyncRequestStore } from "@/store/sync-request-store";
 import { useSyncRunner } from "../hooks/use-sync-runner";
 
@@ -32,7 +32,7 @@ export function AutoSync(): ReactNode {
 
   // A deletion counts as pending even when no sync follows it.
   useEffect(() => {
-    void queryClient.invalidateQueries({ queryKey: TOMBSTONE_COUNT_QUERY_KEY });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.tombstoneCount });
   }, [queryClient, requestCount]);
 
   return null;

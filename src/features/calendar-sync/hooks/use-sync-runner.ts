@@ -12,7 +12,6 @@ import { getSyncConfig } from "@/db/sync-config-repository";
 import type { Entry } from "@/domain/entry";
 import { queryKeys } from "@/hooks/query-keys";
 import { useServices } from "@/hooks/use-services";
-import { TOMBSTONE_COUNT_QUERY_KEY } from "@/hooks/use-sync-summary";
 import { i18n } from "@/i18n";
 import type { RuntimeServices } from "@/services/app-services";
 import { syncCalendar, type SyncProgress } from "@/services/calendar-sync/sync-calendar";
@@ -52,7 +51,7 @@ async function patchCache(
 
   notifyManager.batch(() => {
     queryClient.setQueryData(queryKeys.syncConfig, syncConfig);
-    queryClient.setQueryData(TOMBSTONE_COUNT_QUERY_KEY, tombstoneCount);
+    queryClient.setQueryData(queryKeys.tombstoneCount, tombstoneCount);
     if (rows.length > 0) {
       queryClient.setQueryData<Entry[]>(queryKeys.entries, (entries) => entries?.map(patchEntry));
     }

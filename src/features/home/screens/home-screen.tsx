@@ -2,7 +2,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SummaryTiles } from "@/components/summary-tiles";
-import { Button, IconButton, Screen, ScrollContent, Section, TitleBar } from "@/components/ui";
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingButton,
+  IconButton,
+  Screen,
+  ScrollContent,
+  Section,
+  TitleBar,
+} from "@/components/ui";
 import { toIsoMonth } from "@/domain/dates";
 import { getMonthlySummary } from "@/domain/stats";
 import { getTermProgress } from "@/domain/term";
@@ -10,7 +18,6 @@ import { useToday } from "@/hooks/use-clock";
 import { useEntries, useProfile } from "@/hooks/use-stored-data";
 import { formatDate, joinDetails } from "@/i18n";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
-import { layout, radius, shadows, spacing } from "@/theme";
 import { CountdownCard } from "../components/countdown-card";
 import { NextUpSection } from "../components/next-up-section";
 import { TermOverBanner } from "../components/term-over-banner";
@@ -24,11 +31,10 @@ export function HomeScreen(): ReactNode {
   const progress = getTermProgress(profile, entries, today);
 
   const addButton = (
-    <Button
+    <FloatingButton
       icon="add"
       label={t("entry.add")}
       onPress={() => navigation.navigate("EntryForm", { mode: "create" })}
-      style={styles.addButton}
     />
   );
 
@@ -69,6 +75,5 @@ export function HomeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: layout.buttonHeight + spacing.xxxl },
-  addButton: { alignSelf: "flex-end", borderRadius: radius.pill, boxShadow: shadows.floating },
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });
