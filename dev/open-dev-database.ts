@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from "expo-sqlite";
+import { createDatabaseOpener } from "@/db/create-database-opener";
 import type { SqlExecutor } from "@/db/database";
 import { initializeDatabase } from "@/db/initialize-database";
 import { MIGRATIONS } from "@/db/migrations";
@@ -8,7 +9,7 @@ import { BRANCHES, DEFAULT_BRANCH } from "@/domain/profile";
 import { buildScenarioRecord, isScenarioName } from "./fixtures/scenarios";
 
 // A separate file, so that a fixture never overwrites a real record.
-const DATABASE_NAME = "reveille-dev.db";
+const openConnection = createDatabaseOpener("reveille-dev.db");
 const DEFAULT_SEED = 1;
 
 async function openNewerDatabase(): Promise<SqlExecutor> {
@@ -27,7 +28,7 @@ export async function openDevDatabase(parameters: URLSearchParams): Promise<SqlE
     throw new Error(`scenario ${scenario} simulates a failure to open the database`);
   }
 
-  const connection = await openDatabaseAsync(DATABASE_NAME);
+  const connection = await openConnection();
   if (scenario === null) {
     return connection;
   }
