@@ -1,5 +1,5 @@
-import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
+import { SystemBars } from "@/components/system-bars";
 import { DEFAULT_BRANCH } from "@/domain/profile";
 import { useOptionalProfile } from "@/hooks/use-stored-data";
 import { ThemeProvider } from "@/theme";
@@ -13,7 +13,7 @@ export function AppThemeProvider({ children }: Props): ReactNode {
   const mode = useThemeMode();
   return (
     <ThemeProvider branch={branch} mode={mode}>
-      <StatusBar style={mode === "dark" ? "light" : "dark"} />
+      <SystemBars />
       {children}
     </ThemeProvider>
   );

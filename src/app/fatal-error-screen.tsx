@@ -1,8 +1,8 @@
 import * as SplashScreen from "expo-splash-screen";
-import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { SystemBars } from "@/components/system-bars";
 import { Button, EmptyState, ScrollContent } from "@/components/ui";
 import { DEFAULT_BRANCH } from "@/domain/profile";
 import { branchColors, ThemeProvider } from "@/theme";
@@ -20,7 +20,7 @@ export function FatalErrorScreen({ cause, onRetry }: Props): ReactNode {
 
   return (
     <ThemeProvider branch={DEFAULT_BRANCH} mode={mode}>
-      <StatusBar style="auto" />
+      <SystemBars />
       <SafeAreaView
         onLayout={() => SplashScreen.hide()}
         style={{ flex: 1, backgroundColor: branchColors[DEFAULT_BRANCH][mode].background }}

@@ -32,6 +32,7 @@ function AndroidPicker({ mode, value, onSelect, onDismiss }: PlatformPickerProps
       firstDayOfWeek: MONDAY,
       onValueChange: (_, selectedValue) => onSelect(selectedValue),
       onDismiss,
+      onError: onDismiss,
     });
   });
 

@@ -1,3 +1,4 @@
+import { Keyboard } from "react-native";
 import { i18n } from "@/i18n";
 import { playHapticFeedback } from "@/lib/haptics";
 import { expireUndoOffer, showMessage, showUndoOffer, useSnackbarStore } from "./snackbar-store";
@@ -14,6 +15,8 @@ type Deletion = {
 
 /** Reports a failure in a snackbar and resolves with whether the deletion succeeded. */
 export async function deleteWithUndo(deletion: Deletion): Promise<boolean> {
+  // The keyboard of a search field would cover the snackbar.
+  Keyboard.dismiss();
   // A repeated call, as from a double tap, must not expire the offer of the call that it repeats.
   if (useSnackbarStore.getState().undoOffer?.itemId !== deletion.itemId) {
     expireUndoOffer();

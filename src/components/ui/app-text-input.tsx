@@ -1,5 +1,5 @@
-import { useRef, useState, type ReactNode } from "react";
-import { Pressable, TextInput, View, type TextInputProps } from "react-native";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { Platform, Pressable, TextInput, View, type TextInputProps } from "react-native";
 import { createStyleHook, fonts, spacing, typography, useTheme } from "@/theme";
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
@@ -14,12 +14,16 @@ type Props = Omit<TextInputProps, "onFocus" | "onBlur"> & {
   isInvalid?: boolean;
 };
 
+// Android ignores a request for the keyboard until the window of a dialog has focus.
+const AUTO_FOCUS_DELAY_MS = 250;
+
 export function AppTextInput({
   accessibilityLabel,
   icon,
   unit,
   trailingButton,
   isInvalid = false,
+  autoFocus = false,
   style,
   ...inputProps
 }: Props): ReactNode {
@@ -28,6 +32,14 @@ export function AppTextInput({
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(() => {
+    if (!autoFocus) {
+      return;
+    }
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   return (
     <View
@@ -49,6 +61,8 @@ export function AppTextInput({
           aria-label={accessibilityLabel}
           placeholderTextColor={colors.textSubtle}
           cursorColor={colors.brand}
+          // On iOS this colours the caret. On Android it would paint an opaque highlight.
+          selectionColor={Platform.select({ ios: colors.brand })}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[

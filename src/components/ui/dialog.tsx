@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect, type ReactNode } from "react";
 import { Modal, ScrollView, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -18,6 +19,11 @@ type Props = {
 /** A modal dialog that is visible for as long as it is mounted. */
 export function Dialog({ title, leading, onDismiss, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+
+  // When a reminder opens another screen, iOS dismisses the modal without an event.
+  useEffect(() => navigation?.addListener("blur", () => onDismiss()), [navigation, onDismiss]);
+
   return (
     <Modal
       transparent

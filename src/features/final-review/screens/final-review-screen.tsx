@@ -1,5 +1,5 @@
-import { StatusBar } from "expo-status-bar";
-import { useMemo, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { SystemBars } from "@/components/system-bars";
 import { getTermReview } from "@/domain/term-review";
 import { useToday } from "@/hooks/use-clock";
 import { useEntries, useProfile } from "@/hooks/use-stored-data";
@@ -12,11 +12,11 @@ export function FinalReviewScreen(): ReactNode {
   const profile = useProfile();
   const entries = useEntries();
   const today = useToday();
-  const review = useMemo(() => getTermReview(profile, entries, today), [profile, entries, today]);
+  const review = getTermReview(profile, entries, today);
 
   return (
     <ThemeProvider branch={profile.branch} mode="dark">
-      <StatusBar style="light" />
+      <SystemBars />
       <ReviewPlayer review={review} onClose={() => navigation.goBack()} />
     </ThemeProvider>
   );
