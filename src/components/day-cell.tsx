@@ -35,7 +35,7 @@ const DayButton = memo(function DayButton({
   const { t } = useTranslation();
   const styles = useStyles();
   const spokenParts = [
-    formatDate(date, "longWeekdayDayMonth"),
+    formatDate(t, date, "longWeekdayDayMonth"),
     isToday && t("common.today"),
     spokenDetails,
   ];

@@ -26,14 +26,14 @@ function formatDetails(t: TFunction, entry: Entry, hasDutyDate: boolean): string
   const note = entry.note.replace(/\s+/g, " ");
   if (entry.kind === "duty") {
     return joinDetails([
-      hasDutyDate ? formatDate(entry.startDate, "weekdayDayMonth") : null,
+      hasDutyDate ? formatDate(t, entry.startDate, "weekdayDayMonth") : null,
       entry.startTime,
-      entry.durationMinutes ? formatDuration(entry.durationMinutes) : null,
+      entry.durationMinutes ? formatDuration(t, entry.durationMinutes) : null,
       note,
     ]);
   }
   return joinDetails([
-    formatDateRange(entry.startDate, getLastDate(entry)),
+    formatDateRange(t, entry.startDate, getLastDate(entry)),
     entry.extendsTerm ? t("entry.extendsTerm") : null,
     note,
   ]);

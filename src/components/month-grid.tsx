@@ -22,13 +22,12 @@ type Props = {
 const SAMPLE_WEEK = listDates("2024-01-01", "2024-01-07");
 
 const WeekdayRow = memo(function WeekdayRow(): ReactNode {
-  // `formatDate` reads the active language.
-  useTranslation();
+  const { t } = useTranslation();
   return (
     <View aria-hidden style={styles.week}>
       {SAMPLE_WEEK.map((date) => (
         <AppText key={date} variant="label" tone="neutral" style={styles.weekday}>
-          {formatDate(date, "weekdayInitial")}
+          {formatDate(t, date, "weekdayInitial")}
         </AppText>
       ))}
     </View>

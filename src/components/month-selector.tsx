@@ -29,7 +29,7 @@ export const MonthSelector = memo(function MonthSelector({
         onPress={() => onChange(previousMonth ?? month)}
       />
       <AppText role="heading" variant="section" style={styles.title}>
-        {formatDate(month, "monthYear")}
+        {formatDate(t, month, "monthYear")}
       </AppText>
       <IconButton
         icon="chevron-forward"

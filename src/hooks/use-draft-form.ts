@@ -7,6 +7,7 @@ import {
   type DefaultValues,
   type FieldValues,
 } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { formatValidationMessage } from "@/i18n";
 
@@ -35,6 +36,7 @@ export type DraftForm<Draft extends FieldValues> = {
 export function useDraftForm<Draft extends FieldValues, Output>(
   options: Options<Draft, Output>,
 ): DraftForm<Draft> {
+  const { t } = useTranslation();
   const { schema, initialDraft, confirmSave, saveOutput } = options;
   const form = useForm<Draft, unknown, Output>({
     defaultValues: initialDraft,
@@ -68,7 +70,7 @@ export function useDraftForm<Draft extends FieldValues, Output>(
 
   function getError(field: keyof Draft): string | undefined {
     const message = errors[field]?.message;
-    return typeof message === "string" ? formatValidationMessage(message) : undefined;
+    return typeof message === "string" ? formatValidationMessage(t, message) : undefined;
   }
 
   function updateDraft(changes: Partial<Draft>): void {

@@ -18,7 +18,7 @@ describe("a date in any time zone", () => {
   });
 
   it("is displayed as it was stored", () => {
-    expect(formatDate("2027-03-25", "weekdayDayMonthYear")).toBe("Thu 25 Mar 2027");
+    expect(formatDate(i18n.t, "2027-03-25", "weekdayDayMonthYear")).toBe("Thu 25 Mar 2027");
   });
 });
 
@@ -29,7 +29,7 @@ describe("formatDate in Greek", () => {
   ])("formats %s with %s as %s", async (date, pattern, expected) => {
     await i18n.changeLanguage("el");
 
-    expect(formatDate(date, pattern)).toBe(expected);
+    expect(formatDate(i18n.t, date, pattern)).toBe(expected);
   });
 });
 
@@ -40,7 +40,7 @@ describe("formatDateRange", () => {
     ["2027-03-25", "2027-04-05", "25 Mar – 5 Apr"],
     ["2026-12-20", "2027-02-03", "20 Dec 2026 – 3 Feb 2027"],
   ])("formats %s through %s as %s", (startDate, endDate, expected) => {
-    expect(formatDateRange(startDate, endDate)).toBe(expected);
+    expect(formatDateRange(i18n.t, startDate, endDate)).toBe(expected);
   });
 });
 
@@ -50,6 +50,6 @@ describe("formatDuration", () => {
     [120, "2 h"],
     [150, "2 h 30 min"],
   ])("formats %i minutes as %s", (minutes, expected) => {
-    expect(formatDuration(minutes)).toBe(expected);
+    expect(formatDuration(i18n.t, minutes)).toBe(expected);
   });
 });

@@ -1,6 +1,7 @@
 import { format, parseISO } from "date-fns";
 import { el } from "date-fns/locale/el";
 import { enGB } from "date-fns/locale/en-GB";
+import type { TFunction } from "i18next";
 import {
   countDaysBetween,
   MINUTES_PER_HOUR,
@@ -8,7 +9,6 @@ import {
   type IsoDate,
   type IsoMonth,
 } from "@/domain/dates";
-import { i18n } from "./i18n";
 
 // In Greek, `LLLL` is the nominative (Ιανουάριος) and `MMMM` the genitive (Ιανουαρίου).
 const DATE_PATTERNS = {
@@ -29,39 +29,39 @@ const DATE_PATTERNS = {
 
 export type DatePattern = keyof typeof DATE_PATTERNS;
 
-export function formatDate(date: IsoDate | IsoMonth, pattern: DatePattern): string {
-  const locale = i18n.language === "el" ? el : enGB;
+export function formatDate(t: TFunction, date: IsoDate | IsoMonth, pattern: DatePattern): string {
+  const locale = t("app.languageCode") === "el" ? el : enGB;
   return format(parseISO(date), DATE_PATTERNS[pattern], { locale });
 }
 
 /** Returns "18 Jan", "18–22 Jan", "25 Mar – 5 Apr" or "20 Dec 2026 – 3 Feb 2027". */
-export function formatDateRange(startDate: IsoDate, endDate: IsoDate): string {
+export function formatDateRange(t: TFunction, startDate: IsoDate, endDate: IsoDate): string {
   if (startDate === endDate) {
-    return formatDate(startDate, "dayMonth");
+    return formatDate(t, startDate, "dayMonth");
   }
   if (toIsoMonth(startDate) === toIsoMonth(endDate)) {
-    return `${formatDate(startDate, "day")}–${formatDate(endDate, "dayMonth")}`;
+    return `${formatDate(t, startDate, "day")}–${formatDate(t, endDate, "dayMonth")}`;
   }
-  const isInOneYear = formatDate(startDate, "year") === formatDate(endDate, "year");
+  const isInOneYear = formatDate(t, startDate, "year") === formatDate(t, endDate, "year");
   const pattern = isInOneYear ? "dayMonth" : "dayMonthYear";
-  return `${formatDate(startDate, pattern)} – ${formatDate(endDate, pattern)}`;
+  return `${formatDate(t, startDate, pattern)} – ${formatDate(t, endDate, pattern)}`;
 }
 
 /** Returns "Today", "Tomorrow" or "In 5 days". `date` must not precede `today`. */
-export function formatDaysUntil(date: IsoDate, today: IsoDate): string {
+export function formatDaysUntil(t: TFunction, date: IsoDate, today: IsoDate): string {
   const dayCount = countDaysBetween(today, date);
   if (dayCount === 0) {
-    return i18n.t("common.today");
+    return t("common.today");
   }
-  return dayCount === 1 ? i18n.t("common.tomorrow") : i18n.t("common.inDays", { count: dayCount });
+  return dayCount === 1 ? t("common.tomorrow") : t("common.inDays", { count: dayCount });
 }
 
 /** Returns "45 min", "2 h" or "2 h 30 min". */
-export function formatDuration(totalMinutes: number): string {
+export function formatDuration(t: TFunction, totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;
-  const hoursText = i18n.t("common.durationHours", { hours });
-  const minutesText = i18n.t("common.durationMinutes", { minutes });
+  const hoursText = t("common.durationHours", { hours });
+  const minutesText = t("common.durationMinutes", { minutes });
   if (minutes === 0) {
     return hoursText;
   }

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import { isBuiltInTypeId, type EntryType } from "@/domain/entry-type";
 import { LIMITS } from "@/domain/limits";
 import type { ValidationCode } from "@/domain/validation";
-import { i18n } from "./i18n";
+import { en } from "@/locales/en";
 
 /** Returns the translated label of a built-in type, or the user's label of a custom one. */
 export function formatTypeLabel(t: TFunction, { id, label }: EntryType): string {
@@ -15,9 +15,9 @@ export function joinDetails(parts: (string | null | undefined)[]): string {
 }
 
 function isValidationCode(message: string): message is ValidationCode {
-  return i18n.exists(`validation.${message}`);
+  return Object.hasOwn(en.validation, message);
 }
 
-export function formatValidationMessage(message: string): string {
-  return isValidationCode(message) ? i18n.t(`validation.${message}`, LIMITS) : message;
+export function formatValidationMessage(t: TFunction, message: string): string {
+  return isValidationCode(message) ? t(`validation.${message}`, LIMITS) : message;
 }

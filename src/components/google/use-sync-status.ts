@@ -22,7 +22,7 @@ export function useLastSyncLabel(): string | null {
   const syncDate = toIsoDate(new Date(lastSyncAt));
   return syncDate === today
     ? t("google.syncStatus.syncedAt", { time: toIsoTime(new Date(lastSyncAt)) })
-    : t("google.syncStatus.syncedOn", { date: formatDate(syncDate, "dayMonth") });
+    : t("google.syncStatus.syncedOn", { date: formatDate(t, syncDate, "dayMonth") });
 }
 
 export function useSyncStatus(): SyncStatus {

@@ -25,7 +25,7 @@ export function EndDatePreview({ draft }: Props): ReactNode {
           {t("profile.endDate")}
         </AppText>
         <AppText variant="section" color={heroColors.text}>
-          {progress ? formatDate(progress.endDate, "weekdayDayMonthYear") : "–"}
+          {progress ? formatDate(t, progress.endDate, "weekdayDayMonthYear") : "–"}
         </AppText>
         <AppText variant="secondary" color={heroColors.label}>
           {t(progress ? "profile.dischargeHint" : "profile.endDateUnknown")}

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import type { IsoDate } from "@/domain/dates";
 import { useServices } from "@/hooks/use-services";
 import { formatDate, type DatePattern } from "@/i18n";
@@ -20,6 +21,7 @@ export function DateField({
   isInvalid,
   onChange,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const { DatePicker } = useServices();
   return (
     <FormField label={label}>
@@ -28,7 +30,7 @@ export function DateField({
         label={label}
         icon="calendar-outline"
         value={date}
-        text={formatDate(date, pattern)}
+        text={formatDate(t, date, pattern)}
         isInvalid={isInvalid}
         onChange={onChange}
       />

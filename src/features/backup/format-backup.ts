@@ -22,9 +22,9 @@ export function formatFileSize(t: TFunction, sizeBytes: number): string {
 }
 
 /** Returns "31 Dec 2026, 18:05", in the phone's time zone. */
-export function formatDateTime(timestamp: IsoTimestamp): string {
+export function formatDateTime(t: TFunction, timestamp: IsoTimestamp): string {
   const dateTime = new Date(timestamp);
-  return `${formatDate(toIsoDate(dateTime), "dayMonthYear")}, ${toIsoTime(dateTime)}`;
+  return `${formatDate(t, toIsoDate(dateTime), "dayMonthYear")}, ${toIsoTime(dateTime)}`;
 }
 
 /** Returns "Today, 09:00", "Yesterday, 21:40" or "31 Dec 2026, 18:05". */
@@ -39,7 +39,7 @@ export function formatRelativeDateTime(
   if (ageDays === 0) {
     return t("backup.today", { time });
   }
-  return ageDays === 1 ? t("backup.yesterday", { time }) : formatDateTime(timestamp);
+  return ageDays === 1 ? t("backup.yesterday", { time }) : formatDateTime(t, timestamp);
 }
 
 /** Returns "63 entries and 1 note". */

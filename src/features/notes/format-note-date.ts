@@ -7,7 +7,7 @@ import { formatDate } from "@/i18n";
 export function formatNoteDate(t: TFunction, note: Note): string {
   const updatedAt = new Date(note.updatedAt);
   return t("notes.dateTime", {
-    date: formatDate(toIsoDate(updatedAt), "dayMonthYear"),
+    date: formatDate(t, toIsoDate(updatedAt), "dayMonthYear"),
     time: toIsoTime(updatedAt),
   });
 }

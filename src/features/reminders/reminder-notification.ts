@@ -28,9 +28,9 @@ export function toReminderNotification(
     id: `${kind}-${duty.id}-${triggerAt.getTime()}`,
     title: t(`reminders.dutyTitles.${kind}`, { type, time: duty.startTime }),
     body: joinDetails([
-      formatDate(duty.startDate, "weekdayDayMonth"),
+      formatDate(t, duty.startDate, "weekdayDayMonth"),
       kind === "evening" ? duty.startTime : null,
-      duty.durationMinutes ? formatDuration(duty.durationMinutes) : null,
+      duty.durationMinutes ? formatDuration(t, duty.durationMinutes) : null,
     ]),
     triggerAt,
     entryId: duty.id,

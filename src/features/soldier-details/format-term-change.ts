@@ -21,8 +21,8 @@ export function formatTermChange(
   }
 
   const endDates = {
-    previous: formatDate(previous.endDate, "dayMonthYear"),
-    next: formatDate(next.endDate, "dayMonthYear"),
+    previous: formatDate(t, previous.endDate, "dayMonthYear"),
+    next: formatDate(t, next.endDate, "dayMonthYear"),
   };
   paragraphs.push(
     previous.endDate === next.endDate

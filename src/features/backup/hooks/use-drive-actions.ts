@@ -60,7 +60,7 @@ export function useDriveActions(
   async function deleteBackup({ fileId, createdAt }: BackupMeta): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t("backup.delete.title"),
-      message: t("backup.delete.message", { date: formatDateTime(createdAt) }),
+      message: t("backup.delete.message", { date: formatDateTime(t, createdAt) }),
       confirmLabel: t("common.delete"),
       cancelLabel: t("common.cancel"),
       isDestructive: true,

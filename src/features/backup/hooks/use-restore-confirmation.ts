@@ -17,7 +17,7 @@ export function useRestoreConfirmation(): (backup: Backup) => Promise<boolean> {
     requestConfirmation({
       title: t(`backup.restore.${variant}.title`),
       message: t(`backup.restore.${variant}.message`, {
-        date: formatDateTime(backup.createdAt),
+        date: formatDateTime(t, backup.createdAt),
         backupContents: formatContents(t, backup),
         phoneContents: formatContents(t, { entries, notes }),
       }),

@@ -23,7 +23,9 @@ function EmptyDayRow({ date, enlistDate }: EmptyRowProps): ReactNode {
     <ListRow
       leading={<IconTile icon="calendar-clear-outline" tone="neutral" />}
       title={t(`calendar.${reason}.title`)}
-      subtitle={t(`calendar.${reason}.message`, { date: formatDate(enlistDate, "dayMonthYear") })}
+      subtitle={t(`calendar.${reason}.message`, {
+        date: formatDate(t, enlistDate, "dayMonthYear"),
+      })}
     />
   );
 }
@@ -39,7 +41,7 @@ export function DayAgenda({ day, entryTypes, enlistDate }: Props): ReactNode {
     <>
       <View style={styles.header}>
         <AppText role="heading" variant="section" style={styles.title}>
-          {formatDate(date, isCompact ? "weekdayDayMonth" : "longWeekdayDayMonth")}
+          {formatDate(t, date, isCompact ? "weekdayDayMonth" : "longWeekdayDayMonth")}
         </AppText>
         <Button
           variant="secondary"

@@ -22,7 +22,7 @@ function DateShortcuts({ form: { draft, editedEntry, updateDraft } }: Props): Re
       {[today, addDaysToIsoDate(today, 1)].map((date) => (
         <Chip
           key={date}
-          label={formatDaysUntil(date, today)}
+          label={formatDaysUntil(t, date, today)}
           isSelected={!isRoster && draft.startDate === date}
           onPress={() => updateDraft({ ...changeStartDate(draft, date), rosterDates: null })}
         />

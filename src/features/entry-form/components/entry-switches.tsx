@@ -20,7 +20,7 @@ function ExtendsTermSwitch({
       leading={<IconTile icon="hourglass" tone="red" />}
       title={t("entryForm.extendsTerm.label")}
       subtitle={t(isExtended ? "entryForm.extendsTerm.on" : "entryForm.extendsTerm.off", {
-        date: formatDate(endDate, "dayMonthYear"),
+        date: formatDate(t, endDate, "dayMonthYear"),
       })}
       isOn={draft.extendsTerm}
       onChange={(extendsTerm) => updateDraft({ extendsTerm })}

@@ -18,12 +18,12 @@ export function EntryWarnings({ form: { inputs, otherEntries } }: Props): ReactN
   function formatWarning(warning: EntryWarning): string {
     if (warning.code === "afterEndDate") {
       return t("entryForm.warnings.afterEndDate", {
-        date: formatDate(warning.endDate, "dayMonthYear"),
+        date: formatDate(t, warning.endDate, "dayMonthYear"),
       });
     }
     return t(`entryForm.warnings.${warning.code}`, {
       type: formatTypeLabel(t, getEntryType(entryTypes, warning.leave.type)),
-      dates: formatDateRange(warning.leave.startDate, getLastDate(warning.leave)),
+      dates: formatDateRange(t, warning.leave.startDate, getLastDate(warning.leave)),
     });
   }
 

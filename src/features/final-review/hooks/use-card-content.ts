@@ -24,7 +24,7 @@ export function useCardContent(review: TermReview): CardContent {
   }
 
   const dutiesLabel = t("finalReview.summary.duties", { count: dutyCount });
-  const dutyDuration = dutyMinutes > 0 ? formatDuration(dutyMinutes) : null;
+  const dutyDuration = dutyMinutes > 0 ? formatDuration(t, dutyMinutes) : null;
   addStat(joinDetails([dutiesLabel, dutyDuration]), dutyCount);
   if (highlights?.mostFrequentTypeId) {
     addStat(t("finalReview.summary.mostFrequent"), formatLabel(highlights.mostFrequentTypeId));
@@ -37,14 +37,14 @@ export function useCardContent(review: TermReview): CardContent {
   }
   if (highlights) {
     const { busiestMonth, streak } = highlights;
-    addStat(t("finalReview.summary.busiestMonth"), formatDate(busiestMonth.month, "month"));
+    addStat(t("finalReview.summary.busiestMonth"), formatDate(t, busiestMonth.month, "month"));
     addStat(t("finalReview.summary.streak"), t("common.dayCount", { count: streak.dayCount }));
   }
 
   return {
     overline: joinDetails([
       t(`profile.branches.${branch}`),
-      formatMonthRange(review.startDate, review.lastDate),
+      formatMonthRange(t, review.startDate, review.lastDate),
     ]),
     dayCount,
     unit: t(`finalReview.summary.${review.status}`, { count: dayCount }),

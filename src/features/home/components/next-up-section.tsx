@@ -27,7 +27,7 @@ function NextEventRow({ entry, today }: RowProps): ReactNode {
   }
   const label = isOngoing(entry, today)
     ? t("home.ongoing")
-    : formatDaysUntil(entry.startDate, today);
+    : formatDaysUntil(t, entry.startDate, today);
   return (
     <EntryRow
       entry={entry}

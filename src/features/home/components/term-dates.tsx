@@ -13,13 +13,14 @@ type Props = { enlistDate: IsoDate; progress: TermProgress };
 type LabelledDateProps = { label: string; date: IsoDate; textAlign: "left" | "right" };
 
 function LabelledDate({ label, date, textAlign }: LabelledDateProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <View accessible style={styles.date}>
       <AppText variant="label" color={heroColors.label} style={{ textAlign }}>
         {label}
       </AppText>
       <AppText variant="rowTitle" color={heroColors.text} style={{ textAlign }}>
-        {formatDate(date, "dayMonthYear")}
+        {formatDate(t, date, "dayMonthYear")}
       </AppText>
     </View>
   );

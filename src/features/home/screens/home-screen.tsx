@@ -52,7 +52,7 @@ export function HomeScreen(): ReactNode {
       <TitleBar
         overline={joinDetails([
           t(`profile.branches.${profile.branch}`),
-          formatDate(today, "weekdayDayMonth"),
+          formatDate(t, today, "weekdayDayMonth"),
         ])}
         title={t(`home.titles.${progress.phase}`, {
           day: progress.daysServed,

@@ -24,7 +24,7 @@ export function LogList({ record, kindFilter, query }: Props): ReactNode {
     if (item.type === "month") {
       return (
         <AppText role="heading" variant="label" tone="neutral" style={styles.month}>
-          {formatDate(item.month, "monthYear")}
+          {formatDate(t, item.month, "monthYear")}
         </AppText>
       );
     }

@@ -15,7 +15,7 @@ function formatLastBackup(t: TFunction, createdAt: IsoTimestamp, today: IsoDate)
   if (countDaysBetween(backupDate, today) === 1) {
     return t("more.backup.yesterday");
   }
-  return t("more.backup.onDate", { date: formatDate(backupDate, "dayMonthYear") });
+  return t("more.backup.onDate", { date: formatDate(t, backupDate, "dayMonthYear") });
 }
 
 export function BackupRow(): ReactNode {

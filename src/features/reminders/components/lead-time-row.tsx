@@ -30,7 +30,7 @@ export function LeadTimeRow(): ReactNode {
             accessibilityLabel={t("reminders.options.leadTime.duration")}
             options={REMINDER_LEAD_MINUTES}
             value={leadMinutes}
-            getLabel={formatDuration}
+            getLabel={(minutes) => formatDuration(t, minutes)}
             onChange={(reminderLeadMinutes) => saveSettings({ reminderLeadMinutes })}
           />
         </View>

@@ -34,7 +34,7 @@ export function UpcomingReminders({ settings }: Props): ReactNode {
         leading={<IconTile icon={REMINDER_ICONS[reminder.kind]} tone="neutral" />}
         title={title}
         subtitle={t("reminders.upcoming.triggerAt", {
-          date: formatDate(toIsoDate(triggerAt), "weekdayDayMonth"),
+          date: formatDate(t, toIsoDate(triggerAt), "weekdayDayMonth"),
           time: toIsoTime(triggerAt),
         })}
       />

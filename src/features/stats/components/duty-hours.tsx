@@ -15,7 +15,7 @@ export function DutyHours({ dutyMinutes }: Props): ReactNode {
   return (
     <LegendItem
       marker={<Icon name="time-outline" size={14} />}
-      label={t("stats.duties.hours", { duration: formatDuration(dutyMinutes) })}
+      label={t("stats.duties.hours", { duration: formatDuration(t, dutyMinutes) })}
     />
   );
 }

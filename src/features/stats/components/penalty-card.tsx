@@ -31,7 +31,7 @@ function PenaltyChart({ penalties, months, selectedMonth }: Props): ReactNode {
         <View
           key={month}
           accessible
-          aria-label={`${formatDate(month, "monthYear")}: ${t("common.dayCount", { count: dayCount })}`}
+          aria-label={`${formatDate(t, month, "monthYear")}: ${t("common.dayCount", { count: dayCount })}`}
           style={styles.column}
         >
           <View style={[styles.plotArea, dayCount === 0 && styles.emptyPlotArea]}>
@@ -50,7 +50,7 @@ function PenaltyChart({ penalties, months, selectedMonth }: Props): ReactNode {
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={month === selectedMonth && styles.selectedLabel}
           >
-            {formatDate(month, "shortMonth")}
+            {formatDate(t, month, "shortMonth")}
           </AppText>
         </View>
       ))}

@@ -47,7 +47,7 @@ export function DayGrid({ termDays: { months, progress } }: Props): ReactNode {
         allowFontScaling={false}
         style={styles.rowLabel}
       >
-        {formatDate(month, isYearLabel ? "year" : "shortMonth")}
+        {formatDate(t, month, isYearLabel ? "year" : "shortMonth")}
       </AppText>
     );
   });

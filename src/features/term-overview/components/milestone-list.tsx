@@ -30,9 +30,9 @@ export function MilestoneList({ milestones, today }: Props): ReactNode {
   function renderRow({ id, date }: Milestone): ReactNode {
     const status = getStatus(date);
     const title = t(`termOverview.milestones.${id}`);
-    const dateText = formatDate(date, "dayMonthYear");
+    const dateText = formatDate(t, date, "dayMonthYear");
     const statusText =
-      status === "passed" ? t("termOverview.milestonePassed") : formatDaysUntil(date, today);
+      status === "passed" ? t("termOverview.milestonePassed") : formatDaysUntil(t, date, today);
     return (
       <ListRow
         key={id}

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui";
 import type { IsoMonth } from "@/domain/dates";
@@ -12,14 +13,15 @@ const MIN_INITIAL_WIDTH = 14;
 
 /** Shows each month's short name or initial, or only the first and last months, as space allows. */
 export function MonthAxis({ months, highlightedMonth, slotWidth }: Props): ReactNode {
+  const { t } = useTranslation();
   const canLabelAll = slotWidth >= MIN_INITIAL_WIDTH;
   const labelledMonths = canLabelAll ? months : [...months.slice(0, 1), ...months.slice(-1)];
 
   function formatLabel(month: IsoMonth): string {
     if (!canLabelAll) {
-      return formatDate(month, "shortMonthYear");
+      return formatDate(t, month, "shortMonthYear");
     }
-    const name = formatDate(month, "shortMonth");
+    const name = formatDate(t, month, "shortMonth");
     return slotWidth >= MIN_NAME_WIDTH ? name : name.charAt(0);
   }
 

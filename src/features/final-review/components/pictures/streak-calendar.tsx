@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { useAnimatedProps } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
@@ -39,6 +40,7 @@ function buildBandPath(firstIndex: number, lastIndex: number, cellSize: number):
 
 /** The weeks around `streak`. A gold band runs through its days. */
 export function StreakCalendar({ streak, entrance }: Props): ReactNode {
+  const { t } = useTranslation();
   const { width, height } = useSlideLayout().pictureSize;
   // A whole number keeps rounding errors from wrapping the seventh cell.
   const cellSize = Math.floor(width / DAYS_PER_WEEK);
@@ -78,7 +80,7 @@ export function StreakCalendar({ streak, entrance }: Props): ReactNode {
       </Svg>
       {dates.slice(0, DAYS_PER_WEEK).map((date) => (
         <Text key={date} allowFontScaling={false} style={[styles.weekday, { width: cellSize }]}>
-          {formatDate(date, "weekdayInitial")}
+          {formatDate(t, date, "weekdayInitial")}
         </Text>
       ))}
       {dates.map((date) => (

@@ -7,7 +7,7 @@ import { Slide, type DutySlideProps } from "../slide";
 export function BusiestMonthSlide({ review, highlights, entrance }: DutySlideProps): ReactNode {
   const { t } = useTranslation();
   const { monthTotals, busiestMonth } = highlights;
-  const month = formatDate(busiestMonth.month, "monthYear");
+  const month = formatDate(t, busiestMonth.month, "monthYear");
   const percent = Math.floor((busiestMonth.dutyCount * 100) / review.summary.dutyCount);
 
   return (

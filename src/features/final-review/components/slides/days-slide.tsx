@@ -15,7 +15,7 @@ export function DaysSlide({ review, entrance }: SlideProps): ReactNode {
       count={daysServed}
       title={t("finalReview.days.unit", { count: daysServed })}
       captions={[t(`finalReview.days.${review.status}`, { percent: Math.floor(percentServed) })]}
-      footnote={formatLongDateRange(review.startDate, review.lastDate)}
+      footnote={formatLongDateRange(t, review.startDate, review.lastDate)}
     >
       <DaySquares totalDays={totalDays} daysServed={daysServed} entrance={entrance} />
     </Slide>

@@ -28,7 +28,7 @@ export function DutiesSlide({ review, highlights, entrance }: DutySlideProps): R
     captions.push(t("finalReview.duties.mostFrequent", { type: formatLabel(mostFrequentTypeId) }));
   }
   if (dutyMinutes > 0) {
-    captions.push(t("finalReview.duties.duration", { duration: formatDuration(dutyMinutes) }));
+    captions.push(t("finalReview.duties.duration", { duration: formatDuration(t, dutyMinutes) }));
   }
 
   return (

@@ -18,7 +18,7 @@ export function StreakSlide({ review, highlights, entrance }: DutySlideProps): R
       captions={[
         t(isSingleDay ? "finalReview.streak.singleDay" : "finalReview.streak.severalDays"),
       ]}
-      footnote={formatLongDateRange(streak.startDate, streak.endDate)}
+      footnote={formatLongDateRange(t, streak.startDate, streak.endDate)}
     >
       <StreakCalendar streak={streak} entrance={entrance} />
     </Slide>
