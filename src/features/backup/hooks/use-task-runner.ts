@@ -1,4 +1,5 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
+import { useExclusiveAction } from "@/hooks/use-exclusive-action";
 import { i18n } from "@/i18n";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
 import { showMessage } from "@/store/snackbar-store";
@@ -25,28 +26,23 @@ export function useTaskRunner(): TaskRunner {
   const navigation = useAppNavigation();
   const [activeTask, setActiveTask] = useState<Task | null>(null);
   const [failure, setFailure] = useState<TaskFailure | null>(null);
-  // State updates too late to block the second tap of a double tap.
-  const isLocked = useRef(false);
 
-  async function runTask(task: Task, runSteps: () => Promise<void>): Promise<void> {
-    if (isLocked.current) {
-      return;
-    }
-    isLocked.current = true;
-    setActiveTask(task);
-    setFailure(null);
-    try {
-      await runSteps();
-    } catch (error) {
-      setFailure({ task, error });
-      // A task outlives the screen, and a user who has left must still learn that it failed.
-      if (!navigation.isFocused()) {
-        showMessage(i18n.t(`backup.taskFailures.${task.type}.title`));
+  const { runAction: runTask } = useExclusiveAction(
+    async (task: Task, runSteps: () => Promise<void>) => {
+      setActiveTask(task);
+      setFailure(null);
+      try {
+        await runSteps();
+      } catch (error) {
+        setFailure({ task, error });
+        // A task outlives the screen, and a user who has left must still learn that it failed.
+        if (!navigation.isFocused()) {
+          showMessage(i18n.t(`backup.taskFailures.${task.type}.title`));
+        }
       }
-    }
-    isLocked.current = false;
-    setActiveTask(null);
-  }
+      setActiveTask(null);
+    },
+  );
 
   return { activeTask, failure, runTask, clearFailure: () => setFailure(null) };
 }

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, IconTile, ListCard, Section, SwitchRow } from "@/components/ui";
 import type { Entry } from "@/domain/entry";
+import { useExclusiveAction } from "@/hooks/use-exclusive-action";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useServices } from "@/hooks/use-services";
 import { useEntries, useSyncConfig } from "@/hooks/use-stored-data";
@@ -11,7 +12,6 @@ import {
   type CalendarChoice,
 } from "@/services/calendar-sync/calendar-connection";
 import type { GoogleCalendar } from "@/services/google/calendar-client";
-import { useExclusiveAction } from "../hooks/use-exclusive-action";
 import { CalendarOption } from "./calendar-option";
 
 type Props = {

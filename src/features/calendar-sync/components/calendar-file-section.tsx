@@ -5,11 +5,11 @@ import { Card, IconTile, ListRow, Section } from "@/components/ui";
 import { listEntries } from "@/db/entry-repository";
 import { listEntryTypes } from "@/db/entry-type-repository";
 import { toIsoDate } from "@/domain/dates";
+import { useExclusiveAction } from "@/hooks/use-exclusive-action";
 import { useServices } from "@/hooks/use-services";
 import { createCalendarFile } from "@/services/calendar-sync/calendar-file";
 import { showMessage } from "@/store/snackbar-store";
 import { useTheme } from "@/theme";
-import { useExclusiveAction } from "../hooks/use-exclusive-action";
 
 export function CalendarFileSection(): ReactNode {
   const { t } = useTranslation();

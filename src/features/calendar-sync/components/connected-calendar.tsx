@@ -2,11 +2,11 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { GoogleSignInButton } from "@/components/google/google-sign-in-button";
 import { Button } from "@/components/ui";
+import { useExclusiveAction } from "@/hooks/use-exclusive-action";
 import type { GoogleAccess } from "@/hooks/use-google-access";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useSyncSummary } from "@/hooks/use-sync-summary";
 import { isAccessRefusal, isMissingResource } from "@/services/calendar-sync/sync-errors";
-import { useExclusiveAction } from "../hooks/use-exclusive-action";
 import { useSyncRunner } from "../hooks/use-sync-runner";
 import { CalendarChange } from "./calendar-change";
 import { SyncNotice } from "./sync-notice";
@@ -20,7 +20,7 @@ export function ConnectedCalendar({ access }: Props): ReactNode {
   const isOnline = useIsOnline();
   const summary = useSyncSummary();
   const { isSyncing, runSync } = useSyncRunner();
-  const { isRunning, runAction: syncNow } = useExclusiveAction(runSync);
+  const { isRunning, runAction: syncNow } = useExclusiveAction(() => runSync());
   const [isChangingCalendar, setIsChangingCalendar] = useState(false);
   const isCalendarMissing = isMissingResource(summary.errorCode);
 

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { updateSyncConfig } from "@/db/sync-config-repository";
 import type { SyncConfig } from "@/domain/sync-config";
 import { queryKeys } from "@/hooks/query-keys";
+import { useExclusiveAction } from "@/hooks/use-exclusive-action";
 import { useServices } from "@/hooks/use-services";
 import { disconnectCalendar } from "@/services/calendar-sync/calendar-connection";
 import { showMessage } from "@/store/snackbar-store";
-import { useExclusiveAction } from "./use-exclusive-action";
 
 type SyncSettings = {
   setAutoSync: (autoSync: boolean) => Promise<void>;

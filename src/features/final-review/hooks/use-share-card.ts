@@ -1,5 +1,6 @@
 import { useState, type RefObject } from "react";
 import type { View } from "react-native";
+import { useExclusiveAction } from "@/hooks/use-exclusive-action";
 import { useServices } from "@/hooks/use-services";
 import { captureCard } from "../capture-card";
 
@@ -11,7 +12,7 @@ export function useShareCard(cardRef: RefObject<View | null>): CardSharing {
   const { files } = useServices();
   const [status, setStatus] = useState<ShareStatus>("idle");
 
-  async function shareCard(): Promise<void> {
+  const { runAction: shareCard } = useExclusiveAction(async () => {
     setStatus("sharing");
     try {
       const content = await captureCard(cardRef);
@@ -20,7 +21,7 @@ export function useShareCard(cardRef: RefObject<View | null>): CardSharing {
     } catch {
       setStatus("failed");
     }
-  }
+  });
 
   return { status, shareCard };
 }

@@ -1,6 +1,6 @@
-import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { toIsoDate } from "@/domain/dates";
+import { useExclusiveAction } from "@/hooks/use-exclusive-action";
 import { useServices } from "@/hooks/use-services";
 import { useEntries, useEntryTypes, useNotes, useProfile } from "@/hooks/use-stored-data";
 import { createWorkbookFile } from "@/services/workbook/workbook-file";
@@ -21,27 +21,16 @@ export function useWorkbookExport(): WorkbookExport {
     entries: useEntries(),
     notes: useNotes(),
   };
-  const [isExporting, setIsExporting] = useState(false);
-  // State updates too late to block the second tap of a double tap.
-  const isLocked = useRef(false);
 
-  async function exportWorkbook(): Promise<void> {
-    if (isLocked.current) {
-      return;
-    }
-    isLocked.current = true;
-    setIsExporting(true);
+  const { isRunning, runAction } = useExclusiveAction(async () => {
     try {
       // Writing the workbook blocks the JavaScript thread, so the busy state must be drawn first.
       await waitForPaint();
       await files.shareFile(await createWorkbookFile(t, record, toIsoDate(new Date())));
     } catch {
       showMessage(t("stats.export.failed"));
-    } finally {
-      isLocked.current = false;
-      setIsExporting(false);
     }
-  }
+  });
 
-  return { isExporting, exportWorkbook };
+  return { isExporting: isRunning, exportWorkbook: runAction };
 }
