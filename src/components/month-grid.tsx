@@ -1,4 +1,4 @@
-import { Fragment, memo, useMemo, type ReactNode } from "react";
+import { Fragment, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
@@ -21,7 +21,7 @@ type Props = {
 // Any week from Monday through Sunday provides the weekday initials.
 const SAMPLE_WEEK = listDates("2024-01-01", "2024-01-07");
 
-const WeekdayRow = memo(function WeekdayRow(): ReactNode {
+function WeekdayRow(): ReactNode {
   const { t } = useTranslation();
   return (
     <View aria-hidden style={styles.week}>
@@ -32,7 +32,7 @@ const WeekdayRow = memo(function WeekdayRow(): ReactNode {
       ))}
     </View>
   );
-});
+}
 
 /** A month with its selector and weekday initials. `renderDay` must render a `DayCell`. */
 export function MonthGrid({ month, onChangeMonth, renderDay }: Props): ReactNode {

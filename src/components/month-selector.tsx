@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { IsoMonth } from "@/domain/dates";
@@ -13,12 +13,7 @@ type Props = {
   onChange: (month: IsoMonth) => void;
 };
 
-export const MonthSelector = memo(function MonthSelector({
-  month,
-  previousMonth,
-  nextMonth,
-  onChange,
-}: Props): ReactNode {
+export function MonthSelector({ month, previousMonth, nextMonth, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.selector}>
@@ -39,7 +34,7 @@ export const MonthSelector = memo(function MonthSelector({
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   selector: { flexDirection: "row", alignItems: "center" },

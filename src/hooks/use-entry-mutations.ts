@@ -1,5 +1,4 @@
 import { useQueryClient, type QueryClient } from "@tanstack/react-query";
-import { useMemo } from "react";
 import type { Database } from "@/db/database";
 import * as entryRepository from "@/db/entry-repository";
 import { sortNewestFirst, type Entry, type EntryInput } from "@/domain/entry";
@@ -62,5 +61,5 @@ function createEntryMutations(database: Database, queryClient: QueryClient): Ent
 export function useEntryMutations(): EntryMutations {
   const { database } = useServices();
   const queryClient = useQueryClient();
-  return useMemo(() => createEntryMutations(database, queryClient), [database, queryClient]);
+  return createEntryMutations(database, queryClient);
 }

@@ -1,5 +1,4 @@
 import { useQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
 import { countTombstones } from "@/db/entry-sync-repository";
 import type { Entry, SyncState } from "@/domain/entry";
 import { isPostponement } from "@/services/calendar-sync/sync-errors";
@@ -33,7 +32,7 @@ export function useSyncSummary(): SyncSummary {
     queryFn: () => countTombstones(database),
     enabled: calendarId !== null,
   });
-  const counts = useMemo(() => countSyncStates(entries, tombstoneCount), [entries, tombstoneCount]);
+  const counts = countSyncStates(entries, tombstoneCount);
   const errorCode = lastError === null ? null : parseGoogleErrorCode(lastError);
 
   function getStatus(): SyncSummary["status"] {

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { MonthGrid } from "@/components/month-grid";
 import { Card } from "@/components/ui";
@@ -21,7 +21,7 @@ type Props = {
 };
 
 /** The month of `selectedDate`, above the agenda of that date. */
-export const CalendarContent = memo(function CalendarContent({
+export function CalendarContent({
   record: { profile, entries, entryTypes },
   today,
   selectedDate,
@@ -35,10 +35,9 @@ export const CalendarContent = memo(function CalendarContent({
   );
   const hasEndDate = [...days.values()].some((day) => day.isEndDate);
 
-  const selectMonth = useCallback(
-    (newMonth: IsoMonth) => onSelectDate(getDefaultDateOfMonth(newMonth, today)),
-    [onSelectDate, today],
-  );
+  function selectMonth(newMonth: IsoMonth): void {
+    onSelectDate(getDefaultDateOfMonth(newMonth, today));
+  }
 
   return (
     <>
@@ -66,6 +65,6 @@ export const CalendarContent = memo(function CalendarContent({
       />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({ card: { padding: spacing.xs } });

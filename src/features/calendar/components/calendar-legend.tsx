@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LegendItem } from "@/components/legend-item";
@@ -9,10 +9,7 @@ import { DayMarker } from "./day-marker";
 type Props = { hasHolidayMarkers: boolean; hasEndDate: boolean };
 
 /** Hidden from screen readers, because the label of each day names its markers. */
-export const CalendarLegend = memo(function CalendarLegend({
-  hasHolidayMarkers,
-  hasEndDate,
-}: Props): ReactNode {
+export function CalendarLegend({ hasHolidayMarkers, hasEndDate }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View aria-hidden style={styles.legend}>
@@ -31,7 +28,7 @@ export const CalendarLegend = memo(function CalendarLegend({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   legend: {

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSyncStatus } from "@/components/google/use-sync-status";
@@ -6,7 +6,7 @@ import { Badge, Touchable } from "@/components/ui";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
 import { layout } from "@/theme";
 
-export const SyncStatusButton = memo(function SyncStatusButton(): ReactNode {
+export function SyncStatusButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const status = useSyncStatus();
@@ -20,7 +20,7 @@ export const SyncStatusButton = memo(function SyncStatusButton(): ReactNode {
       <Badge {...status} />
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: { minHeight: layout.minTouchSize, justifyContent: "center" },

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, type RefObject } from "react";
+import { type ReactNode, type RefObject } from "react";
 import type { View } from "react-native";
 import type { TermReview } from "@/domain/term-review";
 import { useEntrance } from "../hooks/use-entrance";
@@ -19,12 +19,7 @@ type Props = {
 };
 
 /** Plays the entrance of `slide` when it mounts. */
-export const CurrentSlide = memo(function CurrentSlide({
-  slide,
-  review,
-  isAnimated,
-  cardRef,
-}: Props): ReactNode {
+export function CurrentSlide({ slide, review, isAnimated, cardRef }: Props): ReactNode {
   const entrance = useEntrance(isAnimated);
   const slideProps = { review, entrance };
 
@@ -44,4 +39,4 @@ export const CurrentSlide = memo(function CurrentSlide({
     case "summary":
       return <SummarySlide {...slideProps} cardRef={cardRef} />;
   }
-});
+}

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, type ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { HeroCard } from "@/components/ui";
@@ -18,7 +18,7 @@ export function ReviewPlayer({ review, onClose }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
   const cardRef = useRef<View>(null);
-  const slides = useMemo(() => listSlides(review), [review]);
+  const slides = listSlides(review);
   const playback = usePlayback(slides.length);
   const { isAnimated, isLastSlide } = playback;
   const slide = slides[playback.slideIndex] ?? SUMMARY_SLIDE;

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconTile, ListCard, ListRow, Notice, Section } from "@/components/ui";
 import { toIsoDate, toIsoTime, toLocalDateTime } from "@/domain/dates";
@@ -21,10 +21,7 @@ export function UpcomingReminders({ settings }: Props): ReactNode {
   const entryTypes = useEntryTypes();
   const today = useToday();
   const currentTime = useCurrentTime();
-  const reminders = useMemo(
-    () => listReminders(profile, entries, settings, toLocalDateTime(today, currentTime)),
-    [profile, entries, settings, today, currentTime],
-  );
+  const reminders = listReminders(profile, entries, settings, toLocalDateTime(today, currentTime));
 
   function renderRow(reminder: Reminder): ReactNode {
     const { id, title, triggerAt } = toReminderNotification(t, reminder, entryTypes);

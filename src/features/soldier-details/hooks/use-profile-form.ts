@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import type { ProfileInput } from "@/domain/profile";
 import {
@@ -21,7 +20,7 @@ export function useProfileForm(): DraftForm<ProfileDraft> {
   const entries = useEntries();
   const today = useToday();
   const updateProfile = useUpdateProfile();
-  const schema = useMemo(() => createProfileDraftSchema(today), [today]);
+  const schema = createProfileDraftSchema(today);
 
   async function confirmTermChange(input: ProfileInput): Promise<boolean> {
     const termChange = getTermChange(profile, input, entries);

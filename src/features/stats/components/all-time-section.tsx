@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SummaryTiles } from "@/components/summary-tiles";
 import { Section } from "@/components/ui";
@@ -8,7 +8,7 @@ import { DutyHours } from "./duty-hours";
 
 type Props = { entries: Entry[] };
 
-export const AllTimeSection = memo(function AllTimeSection({ entries }: Props): ReactNode {
+export function AllTimeSection({ entries }: Props): ReactNode {
   const { t } = useTranslation();
   const summary = getTotalSummary(entries);
   return (
@@ -16,4 +16,4 @@ export const AllTimeSection = memo(function AllTimeSection({ entries }: Props): 
       <SummaryTiles summary={summary} />
     </Section>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { LegendItem } from "@/components/legend-item";
@@ -16,7 +16,7 @@ type Props = { record: RecordSnapshot; today: IsoDate };
 const PLANNED_OPACITY = 0.45;
 
 /** The allowance of the whole term, split into taken, planned and remaining days. */
-export const LeaveBalanceChart = memo(function LeaveBalanceChart({
+export function LeaveBalanceChart({
   record: { profile, entries, entryTypes },
   today,
 }: Props): ReactNode {
@@ -72,7 +72,7 @@ export const LeaveBalanceChart = memo(function LeaveBalanceChart({
       )}
     </>
   );
-});
+}
 
 const useStyles = createStyleHook(({ colors }) => ({
   header: {

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { MonthSelector } from "@/components/month-selector";
 import { Card } from "@/components/ui";
 import { toIsoMonth, type IsoMonth } from "@/domain/dates";
@@ -13,7 +13,7 @@ import { PenaltyCard } from "./penalty-card";
 
 type Props = { record: RecordSnapshot };
 
-export const MonthlyStats = memo(function MonthlyStats({ record }: Props): ReactNode {
+export function MonthlyStats({ record }: Props): ReactNode {
   const { profile, entries, entryTypes } = record;
   const today = useToday();
   const [requestedMonth, setRequestedMonth] = useState<IsoMonth | null>(null);
@@ -50,4 +50,4 @@ export const MonthlyStats = memo(function MonthlyStats({ record }: Props): React
       <PenaltyCard penalties={penalties} months={chartMonths} selectedMonth={month} />
     </>
   );
-});
+}

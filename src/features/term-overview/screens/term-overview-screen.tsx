@@ -18,7 +18,7 @@ export function TermOverviewScreen(): ReactNode {
   const entries = useEntries();
   const today = useToday();
   const termDays = useMemo(() => getTermDays(profile, entries, today), [profile, entries, today]);
-  const milestones = useMemo(() => listMilestones(profile, entries), [profile, entries]);
+  const milestones = listMilestones(profile, entries);
   // The list starts below the grid, so it mounts after the first frame.
   const visibleMilestones = useDeferredValue(milestones, []);
   const { phase, daysServed, totalDays } = termDays.progress;
