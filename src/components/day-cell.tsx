@@ -2,7 +2,7 @@ import { memo, useLayoutEffect, useRef, type ReactNode, type RefObject } from "r
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getDayOfMonth, type IsoDate } from "@/domain/dates";
-import { formatDate } from "@/i18n";
+import { formatDate, joinLabelParts } from "@/i18n";
 import { createStyleHook, fonts, radius } from "@/theme";
 import { AppText, Touchable } from "./ui";
 
@@ -44,7 +44,7 @@ const DayButton = memo(function DayButton({
     <Touchable
       role={role}
       aria-checked={isSelected}
-      aria-label={spokenParts.filter(Boolean).join(", ")}
+      aria-label={joinLabelParts(spokenParts)}
       disabled={isDisabled}
       onPress={() => onPressRef.current(date)}
       style={styles.cell}

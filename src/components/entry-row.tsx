@@ -4,7 +4,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type AccessibilityProps } from "react-native";
 import { getLastDate, type Entry, type SyncState } from "@/domain/entry";
 import { KIND_COLORS, type EntryType } from "@/domain/entry-type";
-import { formatDate, formatDateRange, formatDuration, formatTypeLabel, joinDetails } from "@/i18n";
+import {
+  formatDate,
+  formatDateRange,
+  formatDuration,
+  formatTypeLabel,
+  joinDetails,
+  joinLabelParts,
+} from "@/i18n";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
 import { spacing, type Tone } from "@/theme";
 import { KIND_ICONS } from "./kind-icons";
@@ -86,7 +93,7 @@ export function EntryRow({
       title={title}
       subtitle={details}
       subtitleLineCount={2}
-      aria-label={spokenParts.filter(Boolean).join(", ")}
+      aria-label={joinLabelParts(spokenParts)}
       leading={<IconTile icon={KIND_ICONS[entry.kind]} tone={entryType.color} />}
       trailing={
         (rowBadge ?? syncLabel) && (

@@ -5,9 +5,12 @@ import type { TFunction } from "i18next";
 import {
   countDaysBetween,
   MINUTES_PER_HOUR,
+  toIsoDate,
   toIsoMonth,
+  toIsoTime,
   type IsoDate,
   type IsoMonth,
+  type IsoTimestamp,
 } from "@/domain/dates";
 
 // In Greek, `LLLL` is the nominative (Ιανουάριος) and `MMMM` the genitive (Ιανουαρίου).
@@ -32,6 +35,12 @@ export type DatePattern = keyof typeof DATE_PATTERNS;
 export function formatDate(t: TFunction, date: IsoDate | IsoMonth, pattern: DatePattern): string {
   const locale = t("app.languageCode") === "el" ? el : enGB;
   return format(parseISO(date), DATE_PATTERNS[pattern], { locale });
+}
+
+/** Returns "31 Dec 2026, 18:05", in the phone's time zone. */
+export function formatDateTime(t: TFunction, timestamp: IsoTimestamp): string {
+  const dateTime = new Date(timestamp);
+  return `${formatDate(t, toIsoDate(dateTime), "dayMonthYear")}, ${toIsoTime(dateTime)}`;
 }
 
 /** Returns "18 Jan", "18–22 Jan", "25 Mar – 5 Apr" or "20 Dec 2026 – 3 Feb 2027". */

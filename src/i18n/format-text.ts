@@ -14,6 +14,11 @@ export function joinDetails(parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
 
+/** Joins the non-empty `parts` of an accessible label with commas, at which screen readers pause. */
+export function joinLabelParts(parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(", ");
+}
+
 function isValidationCode(message: string): message is ValidationCode {
   return Object.hasOwn(en.validation, message);
 }

@@ -76,7 +76,7 @@ describe("note form", () => {
     await fillInput("Text", "Boots and belt");
     await pressButton("Save");
 
-    expect(screen.getByLabelText("Kit, 8 Jan 2027 at 09:00, Boots and belt")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Kit, 8 Jan 2027, 09:00, Boots and belt")).toBeOnTheScreen();
   });
 
   it("keeps updatedAt when a note is saved unchanged", async () => {

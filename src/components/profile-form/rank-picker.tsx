@@ -5,7 +5,7 @@ import type { Branch } from "@/domain/profile";
 import { listRanks, type Rank } from "@/domain/rank";
 import { createStyleHook, spacing } from "@/theme";
 import { RankRow } from "../ranks/rank-row";
-import { Button, Dialog, Icon } from "../ui";
+import { Button, Dialog, RadioIndicator } from "../ui";
 
 type Props = {
   branch: Branch;
@@ -38,13 +38,7 @@ export function RankPicker({ branch, selectedRank, onSelect, onDismiss }: Props)
             role="radio"
             aria-checked={rank === selectedRank}
             rank={rank}
-            trailing={
-              rank === selectedRank ? (
-                <Icon name="checkmark-circle" size={24} tone="brand" />
-              ) : (
-                <Icon name="ellipse-outline" size={24} />
-              )
-            }
+            trailing={<RadioIndicator isSelected={rank === selectedRank} />}
             onPress={() => onSelect(rank)}
           />
         ))}

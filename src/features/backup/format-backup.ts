@@ -7,7 +7,7 @@ import {
   type IsoTimestamp,
 } from "@/domain/dates";
 import type { ServiceRecord } from "@/domain/service-record";
-import { formatDate } from "@/i18n";
+import { formatDateTime } from "@/i18n";
 
 const BYTES_PER_KILOBYTE = 1000;
 const KILOBYTES_PER_MEGABYTE = 1000;
@@ -19,12 +19,6 @@ export function formatFileSize(t: TFunction, sizeBytes: number): string {
     return t("backup.kilobytes", { size: kilobytes });
   }
   return t("backup.megabytes", { size: kilobytes / KILOBYTES_PER_MEGABYTE });
-}
-
-/** Returns "31 Dec 2026, 18:05", in the phone's time zone. */
-export function formatDateTime(t: TFunction, timestamp: IsoTimestamp): string {
-  const dateTime = new Date(timestamp);
-  return `${formatDate(t, toIsoDate(dateTime), "dayMonthYear")}, ${toIsoTime(dateTime)}`;
 }
 
 /** Returns "Today, 09:00", "Yesterday, 21:40" or "31 Dec 2026, 18:05". */
@@ -48,7 +42,7 @@ export function formatContents(
   { entries, notes }: Pick<ServiceRecord, "entries" | "notes">,
 ): string {
   return t("backup.contents", {
-    entries: t("backup.entryCount", { count: entries.length }),
-    notes: t("backup.noteCount", { count: notes.length }),
+    entries: t("common.entryCount", { count: entries.length }),
+    notes: t("common.noteCount", { count: notes.length }),
   });
 }

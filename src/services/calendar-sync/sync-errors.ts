@@ -13,8 +13,3 @@ export function isEventRejection(code: GoogleErrorCode): boolean {
 export function isMissingResource(code: GoogleErrorCode | null): boolean {
   return code === "notFound" || code === "gone";
 }
-
-/** Returns whether `code`, from a request about a calendar, calls for a new sign-in. */
-export function isAccessRefusal(code: GoogleErrorCode | null): boolean {
-  return code === "notGranted" || code === "forbidden";
-}

@@ -35,3 +35,12 @@ export function getGoogleErrorCode(error: unknown): GoogleErrorCode {
 export function parseGoogleErrorCode(text: string): GoogleErrorCode {
   return GOOGLE_ERROR_CODES.find((code) => code === text) ?? "unexpected";
 }
+
+/** Returns whether only a new sign-in can resolve `code`. */
+export function isAccessRefusal(code: GoogleErrorCode | null): boolean {
+  return code === "notGranted" || code === "forbidden";
+}
+
+export function isAccessError(error: unknown): boolean {
+  return isAccessRefusal(getGoogleErrorCode(error));
+}

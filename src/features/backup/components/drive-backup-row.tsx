@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, IconButton, ListRow } from "@/components/ui";
+import { Button, IconButton, ListRow, Spinner } from "@/components/ui";
 import type { BackupMeta } from "@/domain/backup-meta";
 import type { IsoDate } from "@/domain/dates";
 import { useIsCompactLayout } from "@/hooks/use-is-compact-layout";
@@ -9,7 +9,6 @@ import { layout, spacing } from "@/theme";
 import { formatFileSize, formatRelativeDateTime } from "../format-backup";
 import type { DriveActions } from "../hooks/use-drive-actions";
 import type { Task } from "../hooks/use-task-runner";
-import { Spinner } from "./spinner";
 
 type Props = {
   meta: BackupMeta;

@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { GoogleAccountCard } from "@/components/google/google-account-card";
 import { GoogleErrorNotice } from "@/components/google/google-error-notice";
-import { GoogleSignInButton } from "@/components/google/google-sign-in-button";
+import { GoogleReauthorizationPrompt } from "@/components/google/google-reauthorization-prompt";
 import { Button } from "@/components/ui";
 import type { GoogleAccess } from "@/hooks/use-google-access";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useOptionalProfile } from "@/hooks/use-stored-data";
-import { isAccessError } from "../access-error";
+import { isAccessError } from "@/services/google/google-error";
 import { useDriveActions } from "../hooks/use-drive-actions";
 import { useDriveList } from "../hooks/use-drive-list";
 import type { RequestRestore } from "../hooks/use-restore";
@@ -41,10 +41,7 @@ export function DriveSection({ access, email, runner, onRestore }: Props): React
       />
       {!isOnline && <GoogleErrorNotice code="offline" message={t("backup.offline")} />}
       {isSignInRequired && (
-        <>
-          <GoogleErrorNotice code={access.signInErrorCode ?? "notGranted"} />
-          <GoogleSignInButton access={access} onSignedIn={resumeAfterSignIn} />
-        </>
+        <GoogleReauthorizationPrompt access={access} onSignedIn={resumeAfterSignIn} />
       )}
       {hasProfile && !isSignInRequired && (
         <Button

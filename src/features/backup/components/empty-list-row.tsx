@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { IconTile, ListRow } from "@/components/ui";
+import { IconTile, ListRow, Spinner } from "@/components/ui";
 import type { DriveList } from "../hooks/use-drive-list";
-import { Spinner } from "./spinner";
 
 type Props = { list: DriveList };
 

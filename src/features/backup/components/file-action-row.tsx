@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { IconTile, ListRow, type IconName } from "@/components/ui";
+import { IconTile, ListRow, Spinner, type IconName } from "@/components/ui";
 import type { TaskRunner } from "../hooks/use-task-runner";
-import { Spinner } from "./spinner";
 
 type Props = {
   type: "saveFile" | "restoreFile";

@@ -4,7 +4,7 @@ import { GoogleSignInPrompt } from "@/components/google/google-sign-in-prompt";
 import { Screen, ScrollContent } from "@/components/ui";
 import { useGoogleAccess } from "@/hooks/use-google-access";
 import { useOptionalProfile } from "@/hooks/use-stored-data";
-import { isAccessError } from "../access-error";
+import { isAccessError } from "@/services/google/google-error";
 import { DriveSection } from "../components/drive-section";
 import { FileSection } from "../components/file-section";
 import { TaskFailureNotice } from "../components/task-failure-notice";

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
-import { Card, IconTile, ListRow, Section } from "@/components/ui";
+import { Card, IconTile, ListRow, Section, Spinner } from "@/components/ui";
 import { listEntries } from "@/db/entry-repository";
 import { listEntryTypes } from "@/db/entry-type-repository";
 import { toIsoDate } from "@/domain/dates";
@@ -9,11 +8,9 @@ import { useExclusiveAction } from "@/hooks/use-exclusive-action";
 import { useServices } from "@/hooks/use-services";
 import { createCalendarFile } from "@/services/calendar-sync/calendar-file";
 import { showMessage } from "@/store/snackbar-store";
-import { useTheme } from "@/theme";
 
 export function CalendarFileSection(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { database, files } = useServices();
 
   async function shareCalendarFile(): Promise<void> {
@@ -40,7 +37,7 @@ export function CalendarFileSection(): ReactNode {
           leading={<IconTile icon="download" />}
           title={t("calendarSync.file.title")}
           subtitle={t("calendarSync.file.subtitle")}
-          trailing={isRunning ? <ActivityIndicator color={colors.brand} /> : undefined}
+          trailing={isRunning ? <Spinner /> : undefined}
           aria-busy={isRunning}
           onPress={runAction}
         />

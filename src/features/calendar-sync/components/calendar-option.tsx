@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Icon, IconTile, ListRow, type IconName } from "@/components/ui";
+import { IconTile, ListRow, RadioIndicator, type IconName } from "@/components/ui";
 
 type Props = {
   icon: IconName;
@@ -18,9 +18,7 @@ export function CalendarOption({ icon, title, subtitle, isSelected, onSelect }: 
       leading={<IconTile icon={icon} tone={tone} />}
       title={title}
       subtitle={subtitle}
-      trailing={
-        <Icon name={isSelected ? "checkmark-circle" : "ellipse-outline"} size={24} tone={tone} />
-      }
+      trailing={<RadioIndicator isSelected={isSelected} />}
       onPress={onSelect}
     />
   );

@@ -1,14 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 import { GoogleErrorNotice } from "@/components/google/google-error-notice";
-import { GoogleSignInButton } from "@/components/google/google-sign-in-button";
-import { Button, Card, IconTile, ListRow, Section } from "@/components/ui";
+import { GoogleReauthorizationPrompt } from "@/components/google/google-reauthorization-prompt";
+import { Button, Card, IconTile, ListRow, Section, Spinner } from "@/components/ui";
 import type { GoogleAccess } from "@/hooks/use-google-access";
 import { useIsOnline } from "@/hooks/use-is-online";
 import type { CalendarChoice } from "@/services/calendar-sync/calendar-connection";
-import { isAccessRefusal } from "@/services/calendar-sync/sync-errors";
-import { useTheme } from "@/theme";
+import { isAccessRefusal } from "@/services/google/google-error";
 import { useCalendarSetup } from "../hooks/use-calendar-setup";
 import { CalendarChoiceForm } from "./calendar-choice-form";
 
@@ -17,7 +15,6 @@ type Props = { access: GoogleAccess; onConnected?: () => void };
 /** Loads the user's calendars and connects the chosen one. */
 export function CalendarSetup({ access, onConnected }: Props): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const { calendars, isLoading, errorCode, reloadCalendars, submitChoice } = useCalendarSetup();
 
@@ -35,19 +32,14 @@ export function CalendarSetup({ access, onConnected }: Props): ReactNode {
             leading={<IconTile icon="calendar" tone="neutral" />}
             title={t("calendarSync.choice.loading")}
             titleTone="neutral"
-            trailing={<ActivityIndicator color={colors.brand} />}
+            trailing={<Spinner />}
           />
         </Card>
       </Section>
     );
   }
   if (isAccessRefusal(errorCode)) {
-    return (
-      <>
-        <GoogleErrorNotice code={access.signInErrorCode ?? "notGranted"} />
-        <GoogleSignInButton access={access} onSignedIn={reloadCalendars} />
-      </>
-    );
+    return <GoogleReauthorizationPrompt access={access} onSignedIn={reloadCalendars} />;
   }
   return (
     <>

@@ -6,6 +6,7 @@ import { getHolidayName } from "@/data/holidays";
 import type { IsoDate } from "@/domain/dates";
 import { ENTRY_KINDS } from "@/domain/entry";
 import { KIND_COLORS } from "@/domain/entry-type";
+import { joinLabelParts } from "@/i18n";
 import { createStyleHook, radius } from "@/theme";
 import type { CalendarDay } from "../calendar-days";
 import { DayMarker } from "./day-marker";
@@ -31,12 +32,7 @@ export const CalendarDayCell = memo(function CalendarDayCell({
   ];
 
   return (
-    <DayCell
-      {...cellProps}
-      role="radio"
-      date={date}
-      spokenDetails={spokenParts.filter(Boolean).join(", ")}
-    >
+    <DayCell {...cellProps} role="radio" date={date} spokenDetails={joinLabelParts(spokenParts)}>
       {leaveSegment && (
         <View
           style={[

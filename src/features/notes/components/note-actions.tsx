@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, Button } from "@/components/ui";
 import type { Note } from "@/domain/note";
+import { formatDateTime } from "@/i18n";
 import { spacing } from "@/theme";
-import { formatNoteDate } from "../format-note-date";
 import { useNoteMutations } from "../hooks/use-note-mutations";
 
 type Props = { note: Note; onDeleted: () => void };
@@ -22,7 +22,7 @@ export function NoteActions({ note, onDeleted }: Props): ReactNode {
   return (
     <View style={styles.row}>
       <AppText variant="secondary" tone="neutral" style={styles.date}>
-        {t("notes.savedAt", { dateTime: formatNoteDate(t, note) })}
+        {t("notes.savedAt", { dateTime: formatDateTime(t, note.updatedAt) })}
       </AppText>
       <Button
         variant="dangerSecondary"

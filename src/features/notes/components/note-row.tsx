@@ -4,9 +4,9 @@ import { Pressable } from "react-native";
 import { SwipeToDelete } from "@/components/swipe-to-delete";
 import { AppText, Card } from "@/components/ui";
 import { getNotePreview, type Note } from "@/domain/note";
+import { formatDateTime, joinLabelParts } from "@/i18n";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
 import { createStyleHook, spacing } from "@/theme";
-import { formatNoteDate } from "../format-note-date";
 import { useNoteMutations } from "../hooks/use-note-mutations";
 
 type Props = { note: Note };
@@ -17,14 +17,14 @@ export const NoteRow = memo(function NoteRow({ note }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { deleteNote } = useNoteMutations();
   const { heading, excerpt } = getNotePreview(note);
-  const dateText = formatNoteDate(t, note);
+  const dateText = formatDateTime(t, note.updatedAt);
 
   return (
     <Card style={styles.card}>
       <SwipeToDelete itemId={note.id} itemLabel={heading} onDelete={() => deleteNote(note)}>
         <Pressable
           role="button"
-          aria-label={[heading, dateText, excerpt].filter(Boolean).join(", ")}
+          aria-label={joinLabelParts([heading, dateText, excerpt])}
           onPress={() => navigation.navigate("NoteForm", { noteId: note.id })}
           style={({ pressed }) => [styles.content, pressed && styles.pressed]}
         >

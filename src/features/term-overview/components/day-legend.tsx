@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText } from "@/components/ui";
+import { LegendItem } from "@/components/legend-item";
 import type { TermMonth } from "@/domain/term-days";
 import { createStyleHook, radius, spacing, useTheme } from "@/theme";
 import { CELL_HEIGHTS, CELL_WIDTH, getCellColors, listOccurringStates } from "../day-cells";
@@ -16,17 +16,18 @@ export function DayLegend({ months }: Props): ReactNode {
   return (
     <View style={styles.legend}>
       {listOccurringStates(months).map((state) => (
-        <View key={state} style={styles.item}>
-          <View
-            style={[
-              styles.cell,
-              { height: CELL_HEIGHTS[state], backgroundColor: cellColors[state] },
-            ]}
-          />
-          <AppText variant="label" tone="neutral" style={styles.label}>
-            {t(`termOverview.dayStates.${state}`)}
-          </AppText>
-        </View>
+        <LegendItem
+          key={state}
+          marker={
+            <View
+              style={[
+                styles.cell,
+                { height: CELL_HEIGHTS[state], backgroundColor: cellColors[state] },
+              ]}
+            />
+          }
+          label={t(`termOverview.dayStates.${state}`)}
+        />
       ))}
     </View>
   );
@@ -43,7 +44,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  item: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 6 },
   cell: { width: CELL_WIDTH, borderRadius: radius.pill },
-  label: { flexShrink: 1 },
 }));

@@ -8,5 +8,5 @@ type Props = { style?: StyleProp<ViewStyle> };
 export function Spinner({ style }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={t("backup.busy")} color={colors.brand} style={style} />;
+  return <ActivityIndicator aria-label={t("common.busy")} color={colors.brand} style={style} />;
 }
