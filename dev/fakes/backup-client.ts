@@ -9,8 +9,6 @@ import type { FakeNetwork } from "./network";
 
 type FakeDriveFile = { meta: BackupMeta; json: string };
 
-export type FakeBackupClient = BackupClient;
-
 /** Plain data, so that the development entry point can store it. `files` is newest first. */
 export type FakeBackupState = { files: FakeDriveFile[]; createdFileCount: number };
 
@@ -47,7 +45,7 @@ export function createFakeBackupClient(
   network: FakeNetwork,
   auth: FakeGoogleAuth,
   state: FakeBackupState,
-): FakeBackupClient {
+): BackupClient {
   function sendDriveRequest<Result>(
     method: keyof BackupClient,
     handleRequest: () => Result,

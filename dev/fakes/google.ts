@@ -1,7 +1,7 @@
+import type { BackupClient } from "@/services/google/backup-client";
 import {
   createFakeBackupClient,
   createFakeBackupState,
-  type FakeBackupClient,
   type FakeBackupState,
 } from "./backup-client";
 import {
@@ -23,7 +23,7 @@ export type FakeGoogleServices = {
   networkStatus: FakeNetwork;
   googleAuth: FakeGoogleAuth;
   calendarClient: FakeCalendarClient;
-  backupClient: FakeBackupClient;
+  backupClient: BackupClient;
 };
 
 export function createFakeGoogleState(): FakeGoogleState {

@@ -45,7 +45,7 @@ export function SwipeToDelete({ itemId, itemLabel, onDelete, children }: Props):
   const offset = useSharedValue(0);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const isOpen = openItemId === itemId;
-  const position = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   // FlashList recycles rows, so an open row must close when it receives another item.
   if (openItemId !== null && !isOpen) {
@@ -90,7 +90,7 @@ export function SwipeToDelete({ itemId, itemLabel, onDelete, children }: Props):
     <View>
       {isOpen && <DeleteButton itemLabel={itemLabel} onDelete={onDelete} />}
       <GestureDetector gesture={panGesture} touchAction="pan-y">
-        <Animated.View style={position}>
+        <Animated.View style={animatedStyle}>
           {children}
           {isOpen && (
             <Pressable accessible={false} onPress={closeRow} style={StyleSheet.absoluteFill} />

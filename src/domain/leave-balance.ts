@@ -3,7 +3,7 @@ import type { EntryInput } from "./entry";
 import { getEntryType, type EntryType } from "./entry-type";
 import { countDaysThrough } from "./stats";
 
-export type LeaveBalance = {
+type LeaveBalance = {
   /** `takenDays` plus `plannedDays`. */
   usedDays: number;
   /** The used days through today. */

@@ -20,10 +20,11 @@ export async function loadSettings(): Promise<void> {
 
 /** Applies `changes` at once. The promise rejects if AsyncStorage fails to store them. */
 export async function updateSettings(changes: Partial<Settings>): Promise<void> {
+  // `persist` makes `setState` return the promise of the storage write.
   await useSettingsStore.setState(changes);
 }
 
 /** Calls `updateSettings` and reports a failure in a snackbar. */
-export function saveSettings(changes: Partial<Settings>): void {
+export function updateSettingsOrShowError(changes: Partial<Settings>): void {
   updateSettings(changes).catch(() => showMessage(i18n.t("settings.saveFailed")));
 }

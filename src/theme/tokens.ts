@@ -1,6 +1,6 @@
 import type { TextStyle } from "react-native";
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 
 export const radius = { badge: 10, control: 14, card: 20, hero: 24, pill: 999 } as const;
 

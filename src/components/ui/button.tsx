@@ -39,7 +39,8 @@ export function Button({
   isBusy = false,
   style,
 }: Props): ReactNode {
-  const { background, foreground } = getVariantColors(useTheme(), variant);
+  const theme = useTheme();
+  const { background, foreground } = getVariantColors(theme, variant);
   return (
     <Touchable
       aria-label={accessibilityLabel}

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { SaveStatus } from "@/hooks/use-draft-form";
 import { Button } from "./button";
-import { Notice } from "./notice";
 
 type Props = {
   form: { saveStatus: SaveStatus; hasErrors: boolean; submitDraft: () => Promise<void> };
@@ -18,12 +17,5 @@ export function SaveButton({ form, label }: Props): ReactNode {
       isBusy={form.saveStatus === "saving"}
       onPress={form.submitDraft}
     />
-  );
-}
-
-export function SaveFailureNotice({ form }: Pick<Props, "form">): ReactNode {
-  const { t } = useTranslation();
-  return (
-    form.saveStatus === "failed" && <Notice severity="error" message={t("common.saveFailed")} />
   );
 }

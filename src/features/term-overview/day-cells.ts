@@ -1,4 +1,4 @@
-import { DAY_STATES, type DayState, type TermMonth } from "@/domain/term-days";
+import { DAY_STATES, type DayState, type TermMonth } from "@/domain/term-overview";
 import { heroColors, type Theme } from "@/theme";
 import { dayCellColors } from "@/theme/term-colors";
 

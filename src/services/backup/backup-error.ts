@@ -1,4 +1,4 @@
-export type BackupErrorCode =
+type BackupErrorCode =
   /** An empty or truncated file, or a backup that fails validation. */
   | "damaged"
   /** A file that this app did not write. */

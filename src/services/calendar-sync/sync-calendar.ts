@@ -56,8 +56,8 @@ async function sendRequests(
         continue;
       }
       outageFailureCount += 1;
-      const canBeIsolated = code === "timeout" || code === "serverError";
-      if (!canBeIsolated || outageFailureCount === MAX_OUTAGE_FAILURE_COUNT) {
+      const isTransientFailure = code === "timeout" || code === "serverError";
+      if (!isTransientFailure || outageFailureCount === MAX_OUTAGE_FAILURE_COUNT) {
         throw error;
       }
       errorCode = code;

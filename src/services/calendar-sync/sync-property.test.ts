@@ -109,7 +109,7 @@ const anyCommand = fc.oneof(
   defineCommand("chooseCalendar", { calendarId: fc.constantFrom("personal", "family") }),
 );
 
-/** Runs `commands`, lets the last undo expire, and runs one sync that nothing disturbs. */
+/** Runs `commands`, lets the last undo expire, and runs one sync without injected failures. */
 async function runSequence(commands) {
   const fixture = await createSyncFixture();
   const originalClient = { ...fixture.calendarClient };
@@ -133,7 +133,7 @@ function toExpectedEvent(entry) {
   return toCalendarEvent(getEventContent(entry, BUILT_IN_ENTRY_TYPES), identity);
 }
 
-it("gives each marked entry exactly one matching event, and leaves no other of ours", async () => {
+it("gives each marked entry exactly one matching event, and leaves no orphaned event", async () => {
   jest.useFakeTimers();
   const sequence = fc.array(anyCommand, { maxLength: 60, size: "max" });
 

@@ -69,7 +69,7 @@ async function updateAccessToken(refreshToken: string, accessToken: string): Pro
 export function createSessionStore(): SessionStore {
   const queue = createTaskQueue();
 
-  async function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+  async function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     try {
       return await queue.enqueue(task);
     } catch (error) {
@@ -78,10 +78,10 @@ export function createSessionStore(): SessionStore {
   }
 
   return {
-    findSession: () => enqueue(findSession),
-    saveSession: (session) => enqueue(() => saveSession(session)),
+    findSession: () => enqueueTask(findSession),
+    saveSession: (session) => enqueueTask(() => saveSession(session)),
     updateAccessToken: (refreshToken, accessToken) =>
-      enqueue(() => updateAccessToken(refreshToken, accessToken)),
-    deleteSession: () => enqueue(deleteSession),
+      enqueueTask(() => updateAccessToken(refreshToken, accessToken)),
+    deleteSession: () => enqueueTask(deleteSession),
   };
 }

@@ -23,7 +23,7 @@ export type ReminderService = {
   /** Whether reminders can be late until the user allows exact alarms in the system settings. */
   hasExactAlarmSetting: boolean;
   hasPermission(): Promise<boolean>;
-  /** Shows the system prompt, unless the permission is granted or refused for good. */
+  /** Shows the system prompt, unless the permission is granted or permanently denied. */
   requestPermission(): Promise<void>;
   openSystemSettings(): Promise<void>;
   listNotifications(): Promise<ScheduledNotification[]>;

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { useLastSyncLabel } from "@/components/google/use-sync-status";
 import { AppText, Card, IconTile, ListRow, type IconName } from "@/components/ui";
 import type { SyncSummary } from "@/hooks/use-sync-summary";
+import { useSyncProgressStore } from "@/store/sync-progress-store";
 import { createStyleHook, radius, spacing, type Tone } from "@/theme";
-import { useSyncProgressStore } from "../hooks/use-sync-runner";
 
 type Props = { summary: SyncSummary; isSyncing: boolean };
 

@@ -5,7 +5,6 @@ import {
   useQueryClient,
   type QueryClient,
 } from "@tanstack/react-query";
-import { create } from "zustand";
 import type { Database } from "@/db/database";
 import { countTombstones, listEntrySyncFields } from "@/db/entry-sync-repository";
 import { getSyncConfig } from "@/db/sync-config-repository";
@@ -14,8 +13,9 @@ import { queryKeys } from "@/hooks/query-keys";
 import { useServices } from "@/hooks/use-services";
 import { i18n } from "@/i18n";
 import type { RuntimeServices } from "@/services/app-services";
-import { syncCalendar, type SyncProgress } from "@/services/calendar-sync/sync-calendar";
+import { syncCalendar } from "@/services/calendar-sync/sync-calendar";
 import { showMessage } from "@/store/snackbar-store";
+import { useSyncProgressStore } from "@/store/sync-progress-store";
 
 type SyncRunner = {
   /** Whether any sync is running, automatic or manual. */
@@ -25,11 +25,6 @@ type SyncRunner = {
 };
 
 const MUTATION_KEY = ["syncCalendar"];
-
-/** `progress` is `null` unless a sync is sending entries. */
-export const useSyncProgressStore = create<{ progress: SyncProgress | null }>(() => ({
-  progress: null,
-}));
 
 /** Copies what a sync wrote into the cache. Of the entries, it reads only those in `entryIds`. */
 async function patchCache(

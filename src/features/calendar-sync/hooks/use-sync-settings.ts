@@ -18,7 +18,7 @@ export function useSyncSettings(): SyncSettings {
   const { database, requestConfirmation } = useServices();
   const queryClient = useQueryClient();
 
-  async function showWriteResult(write: Promise<void>): Promise<void> {
+  async function reloadConfigAfterWrite(write: Promise<void>): Promise<void> {
     await write.catch(() => showMessage(t("calendarSync.writeFailed")));
     await queryClient.invalidateQueries({ queryKey: queryKeys.syncConfig, exact: true });
   }
@@ -29,7 +29,7 @@ export function useSyncSettings(): SyncSettings {
       queryKeys.syncConfig,
       (config) => config && { ...config, autoSync },
     );
-    return showWriteResult(updateSyncConfig(database, { autoSync }));
+    return reloadConfigAfterWrite(updateSyncConfig(database, { autoSync }));
   }
 
   const { runAction: confirmDisconnect } = useExclusiveAction(async () => {
@@ -41,7 +41,7 @@ export function useSyncSettings(): SyncSettings {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await showWriteResult(disconnectCalendar(database));
+      await reloadConfigAfterWrite(disconnectCalendar(database));
     }
   });
 

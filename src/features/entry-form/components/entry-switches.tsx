@@ -12,7 +12,8 @@ function ExtendsTermSwitch({
   form: { draft, inputs, otherEntries, updateDraft },
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const endDate = getTermEndDate(useProfile(), [...otherEntries, ...(inputs ?? [])]);
+  const profile = useProfile();
+  const endDate = getTermEndDate(profile, [...otherEntries, ...(inputs ?? [])]);
   const isExtended = draft.extendsTerm && inputs !== null;
 
   return (

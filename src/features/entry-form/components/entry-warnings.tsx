@@ -13,7 +13,8 @@ type Props = { form: EntryForm };
 export function EntryWarnings({ form: { inputs, otherEntries } }: Props): ReactNode {
   const { t } = useTranslation();
   const entryTypes = useEntryTypes();
-  const warnings = listEntryWarnings(inputs ?? [], useProfile(), otherEntries);
+  const profile = useProfile();
+  const warnings = listEntryWarnings(inputs ?? [], profile, otherEntries);
 
   function formatWarning(warning: EntryWarning): string {
     if (warning.code === "afterEndDate") {

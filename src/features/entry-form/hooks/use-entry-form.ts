@@ -29,8 +29,9 @@ export function useEntryForm(params: StackRoutes["EntryForm"]): EntryForm {
   const today = useToday();
   const isCalendarConnected = useSyncConfig().calendarId !== null;
   const { createEntries, updateEntry } = useEntryMutations();
+  const storedEntries = useEntries();
   // A snapshot: while the screen closes, the draft must not be compared with its own saved copy.
-  const [entries] = useState(useEntries());
+  const [entries] = useState(storedEntries);
 
   const sourceEntry =
     params.mode === "create" ? null : (entries.find(({ id }) => id === params.entryId) ?? null);

@@ -21,10 +21,10 @@ const HEIGHT_AROUND_CARD = 200;
 
 /** Returns sizes with which a slide fits the screen. With large text it scrolls. */
 export function useSlideLayout(): SlideLayout {
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const width = Math.min(window.width - 2 * layout.screenMargin, MAX_CONTENT_WIDTH);
-  const height = window.height - insets.top - insets.bottom;
+  const width = Math.min(windowSize.width - 2 * layout.screenMargin, MAX_CONTENT_WIDTH);
+  const height = windowSize.height - insets.top - insets.bottom;
 
   return {
     pictureSize: {

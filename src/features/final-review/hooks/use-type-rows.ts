@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import type { TypeTotal } from "@/domain/stats";
 import { useTypeLabelFormatter } from "./use-type-label-formatter";
 
-export type TypeRow = { key: string; label: string; total: number };
+type TypeRow = { key: string; label: string; total: number };
 
 const MAX_ROW_COUNT = 5;
 

@@ -41,7 +41,8 @@ export function NextUpSection(): ReactNode {
   const { t } = useTranslation();
   const entries = useEntries();
   const today = useToday();
-  const nextEvent = findNextEvent(entries, today, useCurrentTime());
+  const currentTime = useCurrentTime();
+  const nextEvent = findNextEvent(entries, today, currentTime);
   const nextLeave = findNextLeave(entries, today);
 
   const nextLeaveLabel = nextLeave && (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { IconTile, SegmentedControl, SwitchRow } from "@/components/ui";
 import { REMINDER_LEAD_MINUTES } from "@/domain/settings";
 import { formatDuration } from "@/i18n";
-import { saveSettings, useSettingsStore } from "@/store/settings-store";
+import { updateSettingsOrShowError, useSettingsStore } from "@/store/settings-store";
 import { spacing } from "@/theme";
 import { REMINDER_ICONS } from "./reminder-icons";
 
@@ -21,7 +21,7 @@ export function LeadTimeRow(): ReactNode {
         subtitle={t("reminders.options.leadTime.hint")}
         isOn={leadMinutes !== null}
         onChange={(isOn) =>
-          saveSettings({ reminderLeadMinutes: isOn ? DEFAULT_LEAD_MINUTES : null })
+          updateSettingsOrShowError({ reminderLeadMinutes: isOn ? DEFAULT_LEAD_MINUTES : null })
         }
       />
       {leadMinutes !== null && (
@@ -31,7 +31,7 @@ export function LeadTimeRow(): ReactNode {
             options={REMINDER_LEAD_MINUTES}
             value={leadMinutes}
             getLabel={(minutes) => formatDuration(t, minutes)}
-            onChange={(reminderLeadMinutes) => saveSettings({ reminderLeadMinutes })}
+            onChange={(reminderLeadMinutes) => updateSettingsOrShowError({ reminderLeadMinutes })}
           />
         </View>
       )}

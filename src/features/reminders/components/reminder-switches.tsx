@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconTile, ListCard, SwitchRow } from "@/components/ui";
 import { EVENING_REMINDER_TIME } from "@/domain/reminders";
-import { saveSettings, useSettingsStore } from "@/store/settings-store";
+import { updateSettingsOrShowError, useSettingsStore } from "@/store/settings-store";
 import { LeadTimeRow } from "./lead-time-row";
 import { REMINDER_ICONS } from "./reminder-icons";
 
@@ -17,7 +17,7 @@ export function ReminderSwitches(): ReactNode {
         title={t("reminders.options.evening.label")}
         subtitle={t("reminders.options.evening.hint", { time: EVENING_REMINDER_TIME })}
         isOn={hasEveningReminders}
-        onChange={(isOn) => saveSettings({ hasEveningReminders: isOn })}
+        onChange={(isOn) => updateSettingsOrShowError({ hasEveningReminders: isOn })}
       />
       <LeadTimeRow />
       <SwitchRow
@@ -25,7 +25,7 @@ export function ReminderSwitches(): ReactNode {
         title={t("reminders.options.milestone.label")}
         subtitle={t("reminders.options.milestone.hint")}
         isOn={hasMilestoneReminders}
-        onChange={(isOn) => saveSettings({ hasMilestoneReminders: isOn })}
+        onChange={(isOn) => updateSettingsOrShowError({ hasMilestoneReminders: isOn })}
       />
     </ListCard>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconTile, SwitchRow } from "@/components/ui";
-import { saveSettings, useSettingsStore } from "@/store/settings-store";
+import { updateSettingsOrShowError, useSettingsStore } from "@/store/settings-store";
 
 export function HolidayMarkersRow(): ReactNode {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function HolidayMarkersRow(): ReactNode {
       title={t("settings.holidayMarkers.label")}
       subtitle={t("settings.holidayMarkers.hint")}
       isOn={isOn}
-      onChange={(hasHolidayMarkers) => saveSettings({ hasHolidayMarkers })}
+      onChange={(hasHolidayMarkers) => updateSettingsOrShowError({ hasHolidayMarkers })}
     />
   );
 }

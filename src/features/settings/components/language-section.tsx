@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, ChipGroup, Section } from "@/components/ui";
 import { LANGUAGE_PREFERENCES } from "@/domain/settings";
-import { saveSettings, useSettingsStore } from "@/store/settings-store";
+import { updateSettingsOrShowError, useSettingsStore } from "@/store/settings-store";
 
 export function LanguageSection(): ReactNode {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function LanguageSection(): ReactNode {
             key={language}
             label={t(`settings.languages.${language}`)}
             isSelected={language === selectedLanguage}
-            onPress={() => saveSettings({ language })}
+            onPress={() => updateSettingsOrShowError({ language })}
           />
         ))}
       </ChipGroup>

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Section, SegmentedControl } from "@/components/ui";
 import { THEME_PREFERENCES } from "@/domain/settings";
-import { saveSettings, useSettingsStore } from "@/store/settings-store";
+import { updateSettingsOrShowError, useSettingsStore } from "@/store/settings-store";
 
 export function ThemeSection(): ReactNode {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export function ThemeSection(): ReactNode {
         options={THEME_PREFERENCES}
         value={selectedTheme}
         getLabel={(theme) => t(`settings.themes.${theme}`)}
-        onChange={(theme) => saveSettings({ theme })}
+        onChange={(theme) => updateSettingsOrShowError({ theme })}
       />
     </Section>
   );

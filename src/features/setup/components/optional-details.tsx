@@ -9,9 +9,9 @@ type Props = { form: DraftForm<ProfileDraft> };
 
 export function OptionalDetails({ form }: Props): ReactNode {
   const { t } = useTranslation();
-  const [isOpened, setIsOpened] = useState(false);
+  const [isExpandedByUser, setIsExpandedByUser] = useState(false);
   // A collapsed error would disable the submit button without a visible reason.
-  const isExpanded = isOpened || DETAIL_FIELDS.some((field) => form.getError(field));
+  const isExpanded = isExpandedByUser || DETAIL_FIELDS.some((field) => form.getError(field));
 
   return (
     <>
@@ -22,7 +22,7 @@ export function OptionalDetails({ form }: Props): ReactNode {
           aria-expanded={isExpanded}
           leading={<IconTile icon="person" />}
           trailing={<Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} />}
-          onPress={() => setIsOpened(!isOpened)}
+          onPress={() => setIsExpandedByUser(!isExpandedByUser)}
         />
       </Card>
       {isExpanded && <DetailFields form={form} />}

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { AppText } from "@/components/ui";
-import type { DayState, TermDays, TermMonth } from "@/domain/term-days";
+import type { DayState, TermOverview, TermMonth } from "@/domain/term-overview";
 import { formatDate } from "@/i18n";
 import { spacing, useTheme } from "@/theme";
 import { CELL_HEIGHTS, CELL_WIDTH, getCellColors, listOccurringStates } from "../day-cells";
 
-type Props = { termDays: TermDays };
+type Props = { overview: TermOverview };
 
 const MONTHS_PER_YEAR = 12;
 const MAX_DAYS_PER_MONTH = 31;
@@ -31,9 +31,10 @@ function buildCellPath(months: TermMonth[], state: DayState): string {
 }
 
 /** Draws a row for each month, with one path for all the days of a state. */
-export function DayGrid({ termDays: { months, progress } }: Props): ReactNode {
+export function DayGrid({ overview: { months, progress } }: Props): ReactNode {
   const { t } = useTranslation();
-  const cellColors = getCellColors(useTheme());
+  const theme = useTheme();
+  const cellColors = getCellColors(theme);
   const height = months.length * ROW_HEIGHT;
   const hasRepeatedMonths = months.length > MONTHS_PER_YEAR;
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { LegendItem } from "@/components/legend-item";
-import type { TermMonth } from "@/domain/term-days";
+import type { TermMonth } from "@/domain/term-overview";
 import { createStyleHook, radius, spacing, useTheme } from "@/theme";
 import { CELL_HEIGHTS, CELL_WIDTH, getCellColors, listOccurringStates } from "../day-cells";
 
@@ -11,7 +11,8 @@ type Props = { months: TermMonth[] };
 export function DayLegend({ months }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const cellColors = getCellColors(useTheme());
+  const theme = useTheme();
+  const cellColors = getCellColors(theme);
 
   return (
     <View style={styles.legend}>

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, IconTile, ListRow } from "@/components/ui";
-import type { TermDays } from "@/domain/term-days";
+import type { TermOverview } from "@/domain/term-overview";
 
-type Props = { termDays: TermDays };
+type Props = { overview: TermOverview };
 
-export function DaysLeftCard({ termDays: { leaveDaysLeft, nonLeaveDaysLeft } }: Props): ReactNode {
+export function DaysLeftCard({ overview: { leaveDaysLeft, nonLeaveDaysLeft } }: Props): ReactNode {
   const { t } = useTranslation();
   const subtitle =
     leaveDaysLeft > 0

@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Screen, ScrollContent, TitledCard } from "@/components/ui";
 import { listMilestones } from "@/domain/milestones";
-import { getTermDays } from "@/domain/term-days";
+import { getTermOverview } from "@/domain/term-overview";
 import { useToday } from "@/hooks/use-clock";
 import { useEntries, useProfile } from "@/hooks/use-stored-data";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
@@ -17,11 +17,14 @@ export function TermOverviewScreen(): ReactNode {
   const profile = useProfile();
   const entries = useEntries();
   const today = useToday();
-  const termDays = useMemo(() => getTermDays(profile, entries, today), [profile, entries, today]);
+  const overview = useMemo(
+    () => getTermOverview(profile, entries, today),
+    [profile, entries, today],
+  );
   const milestones = listMilestones(profile, entries);
   // The list starts below the grid, so it mounts after the first frame.
   const visibleMilestones = useDeferredValue(milestones, []);
-  const { phase, daysServed, totalDays } = termDays.progress;
+  const { phase, daysServed, totalDays } = overview.progress;
 
   const reviewButton = phase !== "beforeEnlistment" && (
     <Button
@@ -39,10 +42,10 @@ export function TermOverviewScreen(): ReactNode {
     <Screen footer={reviewButton}>
       <ScrollContent>
         <TitledCard icon="apps" title={t("termOverview.gridTitle")} caption={caption}>
-          <DayGrid termDays={termDays} />
-          <DayLegend months={termDays.months} />
+          <DayGrid overview={overview} />
+          <DayLegend months={overview.months} />
         </TitledCard>
-        {phase !== "over" && <DaysLeftCard termDays={termDays} />}
+        {phase !== "over" && <DaysLeftCard overview={overview} />}
         {visibleMilestones.length > 0 && (
           <MilestoneList milestones={visibleMilestones} today={today} />
         )}

@@ -1,10 +1,10 @@
 import { buildLeave, buildPenalty, buildProfile } from "@tests/support/builders";
-import { getTermDays } from "./term-days";
+import { getTermOverview } from "./term-overview";
 
 const FIVE_DAY_TERM = buildProfile({ enlistDate: "2027-01-01", termDays: 5 });
 
 function listDayStates(term, entries, today) {
-  return getTermDays(term, entries, today).months.flatMap((month) => month.dayStates);
+  return getTermOverview(term, entries, today).months.flatMap((month) => month.dayStates);
 }
 
 describe("day states", () => {
@@ -53,7 +53,7 @@ describe("months", () => {
   it("start at the enlistment day and follow the calendar through a leap February", () => {
     const term = buildProfile({ enlistDate: "2028-01-30", termDays: 33 });
 
-    const { months } = getTermDays(term, [], "2028-01-30");
+    const { months } = getTermOverview(term, [], "2028-01-30");
 
     expect(months.map((row) => [row.month, row.firstDayOfMonth, row.dayStates.length])).toEqual([
       ["2028-01", 30, 2],
@@ -67,18 +67,18 @@ describe("days left", () => {
   it("count an ongoing leave from today on", () => {
     const leave = buildLeave({ startDate: "2027-01-01", endDate: "2027-01-04", days: 4 });
 
-    const termDays = getTermDays(FIVE_DAY_TERM, [leave], "2027-01-03");
+    const overview = getTermOverview(FIVE_DAY_TERM, [leave], "2027-01-03");
 
-    expect(termDays).toMatchObject({ leaveDaysLeft: 2, nonLeaveDaysLeft: 1 });
+    expect(overview).toMatchObject({ leaveDaysLeft: 2, nonLeaveDaysLeft: 1 });
   });
 
   it("count a date that two leaves cover once", () => {
-    const termDays = getTermDays(buildProfile(), [buildLeave(), buildLeave()], "2027-01-01");
+    const overview = getTermOverview(buildProfile(), [buildLeave(), buildLeave()], "2027-01-01");
 
-    expect(termDays).toMatchObject({ leaveDaysLeft: 5, nonLeaveDaysLeft: 265 });
+    expect(overview).toMatchObject({ leaveDaysLeft: 5, nonLeaveDaysLeft: 265 });
   });
 
   it("exclude the days until enlistment", () => {
-    expect(getTermDays(FIVE_DAY_TERM, [], "2026-12-29").nonLeaveDaysLeft).toBe(5);
+    expect(getTermOverview(FIVE_DAY_TERM, [], "2026-12-29").nonLeaveDaysLeft).toBe(5);
   });
 });

@@ -19,7 +19,7 @@ export type TermMonth = {
   dayStates: DayState[];
 };
 
-export type TermDays = {
+export type TermOverview = {
   progress: TermProgress;
   months: TermMonth[];
   /** The days of the term, from today on, that a leave covers. */
@@ -53,7 +53,7 @@ function groupByMonth(dayStates: DayState[], startDate: IsoDate, endDate: IsoDat
   return months;
 }
 
-export function getTermDays(term: Term, entries: EntryInput[], today: IsoDate): TermDays {
+export function getTermOverview(term: Term, entries: EntryInput[], today: IsoDate): TermOverview {
   const progress = getTermProgress(term, entries, today);
   const leaveFlags = listLeaveFlags(term, entries, progress);
   const todayIndex = countDaysBetween(term.enlistDate, today);
