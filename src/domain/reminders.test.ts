@@ -1,5 +1,11 @@
 import { lightFormat } from "date-fns";
-import { buildDuty, buildLeave, buildPenalty, buildProfile } from "@tests/support/builders";
+import {
+  buildDuties,
+  buildDuty,
+  buildLeave,
+  buildPenalty,
+  buildProfile,
+} from "@tests/support/builders";
 import { listDates } from "./dates";
 import { listReminders } from "./reminders";
 import { DEFAULT_SETTINGS } from "./settings";
@@ -78,7 +84,7 @@ describe("listReminders", () => {
 
   it("keeps the nearest 60", () => {
     const dates = listDates("2027-02-01", "2027-05-31").reverse();
-    const duties = dates.map((startDate) => buildDuty({ startDate }));
+    const duties = buildDuties(dates);
 
     const times = listTriggerTimes(duties, { hasEveningReminders: true });
 

@@ -1,5 +1,11 @@
 import * as fc from "fast-check";
-import { buildDuty, buildLeave, buildPenalty, buildProfile } from "@tests/support/builders";
+import {
+  buildDuties,
+  buildDuty,
+  buildLeave,
+  buildPenalty,
+  buildProfile,
+} from "@tests/support/builders";
 import { addDaysToIsoDate } from "./dates";
 import {
   getLongestDutyStreak,
@@ -11,10 +17,6 @@ import {
 
 function getLeaveDaysByMonth(leave, months) {
   return months.map((month) => getMonthlySummary([leave], month).leaveDays);
-}
-
-function buildDuties(...dates) {
-  return dates.map((startDate) => buildDuty({ startDate }));
 }
 
 describe("getMonthlySummary", () => {
@@ -82,7 +84,7 @@ describe("monthly summaries of a record", () => {
 
 describe("listRecordMonths", () => {
   it("adds the month of an entry outside the term", () => {
-    const months = listRecordMonths(buildProfile({ termDays: 40 }), buildDuties("2027-05-02"));
+    const months = listRecordMonths(buildProfile({ termDays: 40 }), buildDuties(["2027-05-02"]));
 
     expect(months).toEqual(["2027-01", "2027-02", "2027-05"]);
   });
@@ -101,19 +103,19 @@ describe("sumDaysByType", () => {
 
 describe("getLongestDutyStreak", () => {
   it("continues across New Year", () => {
-    const duties = buildDuties("2027-01-01", "2026-12-30", "2026-12-31", "2027-01-03");
+    const duties = buildDuties(["2027-01-01", "2026-12-30", "2026-12-31", "2027-01-03"]);
 
     expect(getLongestDutyStreak(duties).dayCount).toBe(3);
   });
 
   it("counts two duties on one date as one day", () => {
-    const duties = buildDuties("2027-01-05", "2027-01-05", "2027-01-06");
+    const duties = buildDuties(["2027-01-05", "2027-01-05", "2027-01-06"]);
 
     expect(getLongestDutyStreak(duties).dayCount).toBe(2);
   });
 
   it("returns the earliest of two equal streaks", () => {
-    const duties = buildDuties("2027-02-01", "2027-02-02", "2027-01-05", "2027-01-06");
+    const duties = buildDuties(["2027-02-01", "2027-02-02", "2027-01-05", "2027-01-06"]);
 
     expect(getLongestDutyStreak(duties).startDate).toBe("2027-01-05");
   });

@@ -1,11 +1,13 @@
-import { buildDuty, buildLeave, buildPenalty, buildProfile } from "@tests/support/builders";
+import {
+  buildDuties,
+  buildDuty,
+  buildLeave,
+  buildPenalty,
+  buildProfile,
+} from "@tests/support/builders";
 import { getTermReview } from "./term-review";
 
 const DISCHARGE_DATE = "2027-09-28";
-
-function buildDuties(dates) {
-  return dates.map((startDate) => buildDuty({ startDate }));
-}
 
 function getHighlights(entries, profile = buildProfile()) {
   return getTermReview(profile, entries, DISCHARGE_DATE).dutyHighlights;

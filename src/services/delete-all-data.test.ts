@@ -5,7 +5,7 @@ import { createTaskQueue } from "@/lib/task-queue";
 import { updateSettings, useSettingsStore } from "@/store/settings-store";
 import { createFakeGoogleServices } from "@dev/fakes/google";
 import { createFakeReminderService } from "@dev/fakes/reminders";
-import { buildDuty, buildNote, buildRecord } from "@tests/support/builders";
+import { buildBackupMeta, buildDuty, buildNote, buildRecord } from "@tests/support/builders";
 import { createTestDatabase } from "@tests/support/test-database";
 import { deleteAllData } from "./delete-all-data";
 
@@ -46,9 +46,7 @@ describe("deleteAllData", () => {
 
   it("removes the cached list of backups", async () => {
     const services = await createServices();
-    await replaceBackupMeta(services.database, [
-      { fileId: "file-1", createdAt: "2027-01-07T19:40:00.000Z", sizeBytes: 10, schemaVersion: 1 },
-    ]);
+    await replaceBackupMeta(services.database, [buildBackupMeta()]);
 
     await deleteAllData(services);
 

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { listEntries } from "@/db/entry-repository";
 import {
-  advanceTime,
+  doubleTapButton,
   fillInput,
   getCountdownLabel,
   pickValue,
@@ -12,6 +12,7 @@ import {
 } from "@tests/support/actions";
 import { buildLeave, buildRecord } from "@tests/support/builders";
 import { renderApp } from "@tests/support/render-app";
+import { failNextWrite } from "@tests/support/test-database";
 
 async function openEntryForm(entries = []) {
   const app = await renderApp({ now: "2027-01-01T09:00", record: buildRecord({ entries }) });
@@ -29,7 +30,7 @@ async function enterExtendingPenalty() {
 async function saveWithWriteFailure() {
   const app = await openEntryForm();
   await fillInput("Note", "North gate");
-  jest.spyOn(app.connection, "runAsync").mockRejectedValueOnce(new Error("disk is full"));
+  failNextWrite(app.connection);
   await pressButton("Save");
   return app;
 }
@@ -67,11 +68,8 @@ describe("acceptance check 5: leave that ends before it starts", () => {
 describe("Save", () => {
   it("stores one entry on a double tap", async () => {
     const { database } = await openEntryForm();
-    const saveButton = screen.getByRole("button", { name: "Save" });
 
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await advanceTime();
+    await doubleTapButton("Save");
 
     expect(await listEntries(database)).toHaveLength(1);
   });

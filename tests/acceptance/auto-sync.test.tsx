@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { listEntries } from "@/db/entry-repository";
-import { advanceTime, openTab, pressButton, toggleSwitch } from "@tests/support/actions";
+import { advanceTime, openTab, pressButton, setOnline, toggleSwitch } from "@tests/support/actions";
 import { buildDuty } from "@tests/support/builders";
 import { openCalendarSync, renderConnectedCalendar } from "@tests/support/calendar-sync";
 import { changeAppState } from "@tests/support/render-app";
@@ -39,7 +39,7 @@ describe("acceptance check 7: a duty added in airplane mode", () => {
 
   beforeEach(async () => {
     app = await renderHomeWithAutoSync();
-    await app.setOnline(false);
+    await setOnline(app.services, false);
     await addDuty();
   });
 
@@ -54,7 +54,7 @@ describe("acceptance check 7: a duty added in airplane mode", () => {
 
   it("reaches the chosen calendar when the app is reopened online", async () => {
     await changeAppState("background");
-    await app.setOnline(true);
+    await setOnline(app.services, true);
 
     await app.restartApp();
     await openTab("Log");
@@ -68,7 +68,7 @@ describe("acceptance check 7: a duty added in airplane mode", () => {
   });
 
   it("reaches the calendar as soon as the network returns", async () => {
-    await app.setOnline(true);
+    await setOnline(app.services, true);
 
     expect(app.getEvents()).toHaveLength(1);
   });

@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { advanceTime, pressButton } from "@tests/support/actions";
+import { screen } from "@testing-library/react-native";
+import { doubleTapButton, pressButton, setOnline } from "@tests/support/actions";
 import {
   deferResponse,
   listBackupDates,
@@ -8,12 +8,13 @@ import {
   renderBackup,
   renderSignedInBackup,
 } from "@tests/support/backup-actions";
+import { failAllWrites } from "@tests/support/test-database";
 
 const FIXTURE_DATES = ["Yesterday, 21:40", "31 Dec 2026, 18:05"];
 
 async function reopenOffline() {
   const app = await renderSignedInBackup();
-  act(() => app.services.networkStatus.setOnline(false));
+  await setOnline(app.services, false);
   await app.restartApp();
   await openBackup();
   return app;
@@ -31,10 +32,15 @@ async function deleteBackup(date) {
 }
 
 describe("the list of Drive backups", () => {
-  it("shows each backup's date and size, newest first", async () => {
+  it("shows each backup's date, newest first", async () => {
     await renderSignedInBackup();
 
     expect(listBackupDates()).toEqual(FIXTURE_DATES);
+  });
+
+  it("shows each backup's size", async () => {
+    await renderSignedInBackup();
+
     expect(screen.getAllByText(/^\d+ KB$/)).toHaveLength(2);
   });
 
@@ -59,8 +65,7 @@ describe("the list of Drive backups", () => {
     const { services } = await reopenOffline();
     jest.spyOn(services.backupClient, "listBackups").mockResolvedValue([]);
 
-    act(() => services.networkStatus.setOnline(true));
-    await advanceTime();
+    await setOnline(services, true);
 
     expect(screen.getByText("No backups yet")).toBeOnTheScreen();
   });
@@ -84,13 +89,8 @@ describe("the list of Drive backups", () => {
 describe("Back up now", () => {
   it("uploads once on a double tap", async () => {
     await renderSignedInBackup();
-    const button = screen.getByRole("button", { name: "Back up now" });
 
-    act(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
-    await advanceTime();
+    await doubleTapButton("Back up now");
 
     expect(listBackupDates()).toEqual(["Today, 09:00", ...FIXTURE_DATES]);
   });
@@ -148,7 +148,7 @@ describe("Back up now", () => {
 
   it("succeeds on a phone whose disk is full", async () => {
     const { connection } = await renderSignedInBackup();
-    jest.spyOn(connection, "runAsync").mockRejectedValue(new Error("database or disk is full"));
+    await failAllWrites(connection);
 
     await pressButton("Back up now");
 

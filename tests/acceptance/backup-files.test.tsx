@@ -13,6 +13,7 @@ import {
 } from "@tests/support/backup-actions";
 import { buildDuty, buildNote, buildRecord } from "@tests/support/builders";
 import { renderApp } from "@tests/support/render-app";
+import { failNextWrite } from "@tests/support/test-database";
 
 const RECORD = buildRecord({ entries: [buildDuty()], notes: [buildNote()] });
 const VERSION_1_SETTINGS = {
@@ -91,7 +92,7 @@ describe("restoring from a file", () => {
 
   it("applies no setting when the transaction fails", async () => {
     const { connection, services } = await renderBackup();
-    jest.spyOn(connection, "runAsync").mockRejectedValueOnce(new Error("database or disk is full"));
+    failNextWrite(connection);
 
     await restoreFile(services, VERSION_1_JSON);
 

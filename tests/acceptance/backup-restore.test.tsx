@@ -1,13 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { getServiceRecord } from "@/db/service-record-repository";
 import { useSyncRequestStore } from "@/store/sync-request-store";
-import {
-  deleteRow,
-  fillInput,
-  getCountdownLabel,
-  openTab,
-  pressButton,
-} from "@tests/support/actions";
+import { deleteRow, getCountdownLabel, openTab, pressButton } from "@tests/support/actions";
 import {
   deferResponse,
   listBackupDates,
@@ -18,6 +12,8 @@ import {
 } from "@tests/support/backup-actions";
 import { buildDuty, buildLeave, buildNote, buildRecord } from "@tests/support/builders";
 import { renderApp } from "@tests/support/render-app";
+import { deleteAllData } from "@tests/support/settings-actions";
+import { failNextWrite } from "@tests/support/test-database";
 
 const RECORD = buildRecord({ entries: [buildLeave(), buildDuty()], notes: [buildNote()] });
 const MID_TERM_BUTTON = "Restore backup, Yesterday, 21:40";
@@ -27,18 +23,12 @@ async function restoreMidTermBackup() {
   await pressButton("Restore");
 }
 
-async function deleteAllData() {
-  await pressButton(/^Settings/);
-  await pressButton(/^Delete all data/);
-  await fillInput("Type DELETE to confirm", "DELETE");
-  await pressButton("Delete");
-}
-
 describe("acceptance check 9: back up to Drive, delete all data and restore", () => {
   it("returns all entries and notes", async () => {
     const { database } = await renderSignedInBackup({ record: RECORD });
     await pressButton("Back up now");
     await navigateBack();
+    await pressButton(/^Settings/);
     await deleteAllData();
     await openBackupAtFirstRun();
     await pressButton("Sign in with Google");
@@ -131,7 +121,7 @@ describe("restoring from Drive", () => {
 
   it("reports a failed write", async () => {
     const { connection } = await renderSignedInBackup();
-    jest.spyOn(connection, "runAsync").mockRejectedValueOnce(new Error("database or disk is full"));
+    failNextWrite(connection);
 
     await restoreMidTermBackup();
 

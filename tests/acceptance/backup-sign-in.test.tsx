@@ -1,7 +1,7 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { listBackupMeta } from "@/db/backup-meta-repository";
 import { getServiceRecord } from "@/db/service-record-repository";
-import { pressButton } from "@tests/support/actions";
+import { pressButton, setOnline } from "@tests/support/actions";
 import {
   deferResponse,
   openBackup,
@@ -62,7 +62,7 @@ describe("the Backup screen without Google", () => {
   it("disables sign-in while offline", async () => {
     const { services } = await renderBackup();
 
-    act(() => services.networkStatus.setOnline(false));
+    await setOnline(services, false);
 
     expect(screen.getByRole("button", { name: "Sign in with Google" })).toBeDisabled();
   });

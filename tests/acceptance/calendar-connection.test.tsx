@@ -1,7 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { getSyncConfig } from "@/db/sync-config-repository";
 import { createFakeGoogleServices } from "@dev/fakes/google";
-import { advanceTime, pressButton, toggleSwitch } from "@tests/support/actions";
+import { doubleTapButton, pressButton, toggleSwitch } from "@tests/support/actions";
 import { buildDuty, buildLeave, buildPenalty } from "@tests/support/builders";
 import {
   chooseCalendar,
@@ -48,11 +48,8 @@ describe("choosing a calendar", () => {
   it("connects once on a double tap", async () => {
     const { services } = await renderCalendarChoice();
     const listCalendars = jest.spyOn(services.calendarClient, "listCalendars");
-    const button = screen.getByRole("button", { name: "Connect calendar" });
 
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await advanceTime();
+    await doubleTapButton("Connect calendar");
 
     expect(listCalendars).toHaveBeenCalledTimes(1);
   });
@@ -137,10 +134,15 @@ describe("Disconnect", () => {
     expect(screen.getByText(/events already sent stay in Google/)).toBeOnTheScreen();
   });
 
-  it("turns sync off and keeps the account signed in", async () => {
+  it("turns sync off", async () => {
     await pressButton("Disconnect");
 
     expect(await getSyncConfig(app.database)).toMatchObject({ calendarId: null, autoSync: false });
+  });
+
+  it("keeps the account signed in", async () => {
+    await pressButton("Disconnect");
+
     expect(screen.getByText("conscript@example.com")).toBeOnTheScreen();
   });
 

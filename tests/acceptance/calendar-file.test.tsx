@@ -1,5 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { advanceTime, pressButton } from "@tests/support/actions";
+import { screen } from "@testing-library/react-native";
+import { doubleTapButton, pressButton, setOnline } from "@tests/support/actions";
 import { buildDuty } from "@tests/support/builders";
 import { renderCalendarSync } from "@tests/support/calendar-sync";
 
@@ -8,7 +8,7 @@ const EXPORT_LABEL = /^Export calendar file/;
 describe("Export calendar file", () => {
   it("shares an .ics file while signed out and offline", async () => {
     const app = await renderCalendarSync([buildDuty()]);
-    await app.setOnline(false);
+    await setOnline(app.services, false);
 
     await pressButton(EXPORT_LABEL);
 
@@ -21,11 +21,8 @@ describe("Export calendar file", () => {
 
   it("shares once on a double tap", async () => {
     const { services } = await renderCalendarSync([buildDuty()]);
-    const row = screen.getByRole("button", { name: EXPORT_LABEL });
 
-    fireEvent.press(row);
-    fireEvent.press(row);
-    await advanceTime();
+    await doubleTapButton(EXPORT_LABEL);
 
     expect(services.files.shareFile).toHaveBeenCalledTimes(1);
   });

@@ -1,8 +1,15 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { advanceTime, deleteRow, fillInput, openTab, pressButton } from "@tests/support/actions";
+import { screen } from "@testing-library/react-native";
+import {
+  deleteRow,
+  doubleTapButton,
+  fillInput,
+  openTab,
+  pressButton,
+} from "@tests/support/actions";
 import { buildDuty, buildLeave, buildNote, buildRecord } from "@tests/support/builders";
 import { renderApp } from "@tests/support/render-app";
 import { deleteAllData, openSettings } from "@tests/support/settings-actions";
+import { failAllWrites } from "@tests/support/test-database";
 
 const record = buildRecord({ entries: [buildDuty(), buildLeave()], notes: [buildNote()] });
 
@@ -66,18 +73,15 @@ describe("Delete all data", () => {
   it("runs once on a double tap", async () => {
     const { services } = await renderSettings();
     await typeConfirmation("DELETE");
-    const button = screen.getByRole("button", { name: "Delete" });
 
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await advanceTime();
+    await doubleTapButton("Delete");
 
     expect(services.files.clearExportCache).toHaveBeenCalledTimes(1);
   });
 
   it("reports a database that could not be erased", async () => {
     const { connection } = await renderSettings();
-    await connection.execAsync("PRAGMA query_only = ON");
+    await failAllWrites(connection);
 
     await deleteAllData();
 

@@ -14,6 +14,7 @@ import {
 import { buildDuty, buildEntryType, buildRecord } from "@tests/support/builders";
 import { renderApp } from "@tests/support/render-app";
 import { openSettings } from "@tests/support/settings-actions";
+import { failAllWrites } from "@tests/support/test-database";
 
 const customType = buildEntryType({ label: "Outpost" });
 const localDuty = buildDuty({ type: customType.id });
@@ -184,7 +185,7 @@ describe("deleting a type", () => {
 
   it("reports a failed write", async () => {
     const { connection } = await renderEntryTypes();
-    await connection.execAsync("PRAGMA query_only = ON");
+    await failAllWrites(connection);
 
     await deleteCustomType();
 

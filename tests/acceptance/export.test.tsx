@@ -22,13 +22,21 @@ function getExportButton() {
 }
 
 describe("acceptance check 8: export", () => {
-  it("shares an .xlsx file with four sheets", async () => {
+  it("shares an .xlsx file named with today's date", async () => {
     const shareFile = await renderExport();
 
     await pressButton("Export to Excel");
 
     const [file] = shareFile.mock.lastCall;
     expect(file).toMatchObject({ baseName: "reveille-record-2027-01-08", format: "xlsx" });
+  });
+
+  it("writes four sheets", async () => {
+    const shareFile = await renderExport();
+
+    await pressButton("Export to Excel");
+
+    const [file] = shareFile.mock.lastCall;
     expect(readWorkbook(file).SheetNames).toEqual(["Profile", "Entries", "Monthly", "Notes"]);
   });
 

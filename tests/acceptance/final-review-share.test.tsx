@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { captureRef } from "react-native-view-shot";
-import { pressButton } from "@tests/support/actions";
+import { doubleTapButton, pressButton } from "@tests/support/actions";
 import { buildProfile } from "@tests/support/builders";
 import { openFinalReview, skipSlides } from "@tests/support/review";
 
@@ -53,8 +53,7 @@ describe("Share", () => {
     const { services } = await openSummary();
     services.files.shareFile.mockReturnValue(new Promise(() => {}));
 
-    await pressButton("Share");
-    await pressButton("Share");
+    await doubleTapButton("Share");
 
     expect(services.files.shareFile).toHaveBeenCalledTimes(1);
   });

@@ -10,6 +10,7 @@ import {
 } from "@tests/support/actions";
 import { buildDuty, buildLeave, buildPenalty, buildRecord } from "@tests/support/builders";
 import { renderApp } from "@tests/support/render-app";
+import { failNextWrite } from "@tests/support/test-database";
 
 async function openLog(entries) {
   const app = await renderApp({ now: "2027-01-01T09:00", record: buildRecord({ entries }) });
@@ -85,7 +86,7 @@ describe("deletion", () => {
 
   it("reports a failed write and keeps the row", async () => {
     const { connection } = await openLog([buildDuty()]);
-    jest.spyOn(connection, "runAsync").mockRejectedValueOnce(new Error("database or disk is full"));
+    failNextWrite(connection);
 
     await deleteRow("Guard");
 

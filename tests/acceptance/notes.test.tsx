@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { listNotes } from "@/db/note-repository";
 import {
-  advanceTime,
   deleteRow,
+  doubleTapButton,
   fillInput,
   openTab,
   pressButton,
@@ -10,6 +10,7 @@ import {
 } from "@tests/support/actions";
 import { buildNote, buildRecord } from "@tests/support/builders";
 import { renderApp } from "@tests/support/render-app";
+import { failAllWrites } from "@tests/support/test-database";
 
 const busNote = buildNote({
   title: "Bus",
@@ -100,7 +101,7 @@ describe("note form", () => {
 
   it("reports a failed write and keeps the text", async () => {
     const { connection } = await fillNewNote("Boots");
-    await connection.execAsync("PRAGMA query_only = ON");
+    await failAllWrites(connection);
 
     await pressButton("Save");
 
@@ -147,10 +148,7 @@ describe("note deletion", () => {
   it("stores the identical note on Undo after a double tap on Delete", async () => {
     const { database } = await openNotes();
     await swipeRowLeft("Kit");
-    const deleteButton = screen.getByRole("button", { name: "Delete Kit" });
-    fireEvent.press(deleteButton);
-    fireEvent.press(deleteButton);
-    await advanceTime();
+    await doubleTapButton("Delete Kit");
 
     await pressButton("Undo");
 

@@ -1,7 +1,9 @@
-import { replaceServiceRecord } from "@/db/service-record-repository";
 import { listDates } from "@/domain/dates";
+import { DEFAULT_SETTINGS } from "@/domain/settings";
 import { deleteRow, openTab, pickValue, pressButton, selectOption } from "@tests/support/actions";
-import { buildDuty, buildRecord } from "@tests/support/builders";
+import { buildBackupJson } from "@tests/support/backup";
+import { openBackup, pickFile } from "@tests/support/backup-actions";
+import { buildDuties, buildDuty, buildRecord } from "@tests/support/builders";
 import { changeAppState, renderApp } from "@tests/support/render-app";
 import {
   deleteAllData,
@@ -51,11 +53,13 @@ describe("no stale reminder is left", () => {
   });
 
   it("after a restore", async () => {
-    const { database, services, restartApp } = await renderWithReminders();
+    const { services } = await renderWithReminders();
     const entries = [buildDuty({ type: "duty-kitchen", startDate: "2027-01-20" })];
+    const settings = { ...DEFAULT_SETTINGS, hasEveningReminders: true };
+    await openBackup();
+    await pickFile(services, buildBackupJson({ entries, settings }));
 
-    await database.runTransaction((sql) => replaceServiceRecord(sql, buildRecord({ entries })));
-    await restartApp();
+    await pressButton("Restore");
 
     expect(await readSchedule(services)).toEqual(["2027-01-19 20:00 Duty tomorrow: Kitchen"]);
   });
@@ -109,9 +113,7 @@ describe("the schedule", () => {
 
   it("is refilled to 60 on resume", async () => {
     const dates = listDates("2027-01-10", "2027-04-30");
-    const { services } = await renderWithReminders(
-      dates.map((startDate) => buildDuty({ startDate })),
-    );
+    const { services } = await renderWithReminders(buildDuties(dates));
     await changeAppState("background");
     jest.setSystemTime(new Date("2027-01-20T09:00"));
 

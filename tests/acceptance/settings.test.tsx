@@ -4,6 +4,7 @@ import { findProfile } from "@/db/profile-repository";
 import { fillInput, pressButton, selectOption, toggleSwitch } from "@tests/support/actions";
 import { renderApp } from "@tests/support/render-app";
 import { openSettings } from "@tests/support/settings-actions";
+import { failAllWrites } from "@tests/support/test-database";
 
 async function renderSettings() {
   const app = await renderApp();
@@ -83,7 +84,7 @@ describe("the leave allowance", () => {
   it("reports a failed save", async () => {
     const { connection } = await renderSettings();
     await enterAllowance("25");
-    await connection.execAsync("PRAGMA query_only = ON");
+    await failAllWrites(connection);
 
     await pressButton("Save");
 

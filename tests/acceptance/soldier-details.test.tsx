@@ -11,6 +11,7 @@ import {
 } from "@tests/support/actions";
 import { buildDuty, buildRecord } from "@tests/support/builders";
 import { renderApp } from "@tests/support/render-app";
+import { failAllWrites } from "@tests/support/test-database";
 
 async function openSoldierDetails() {
   const entries = [buildDuty({ startDate: "2027-01-02" }), buildDuty({ startDate: "2027-01-03" })];
@@ -41,7 +42,7 @@ describe("personal details", () => {
   it("remain in the form after a failed write", async () => {
     const { connection } = await openSoldierDetails();
     await fillInput("Service number", "00123");
-    await connection.execAsync("PRAGMA query_only = ON");
+    await failAllWrites(connection);
 
     await pressButton("Save");
 

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { advanceTime, pressButton, toggleSwitch } from "@tests/support/actions";
+import { screen } from "@testing-library/react-native";
+import { doubleTapButton, pressButton, setOnline, toggleSwitch } from "@tests/support/actions";
 import { buildDuty } from "@tests/support/builders";
 import {
   chooseCalendar,
@@ -7,6 +7,7 @@ import {
   renderCalendarSync,
   renderConnectedCalendar,
 } from "@tests/support/calendar-sync";
+import { failNextWrite } from "@tests/support/test-database";
 
 async function connectWithFailure(failure) {
   const app = await renderCalendarSync([buildDuty(), buildDuty()]);
@@ -46,7 +47,7 @@ describe("the connected calendar", () => {
   it("disables Sync now while offline", async () => {
     const app = await renderConnectedCalendar();
 
-    await app.setOnline(false);
+    await setOnline(app.services, false);
 
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Sync now" })).toBeDisabled();
@@ -55,18 +56,15 @@ describe("the connected calendar", () => {
   it("syncs once on a double tap", async () => {
     const { services } = await renderConnectedCalendar();
     const listEvents = jest.spyOn(services.calendarClient, "listEvents");
-    const button = screen.getByRole("button", { name: "Sync now" });
 
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await advanceTime();
+    await doubleTapButton("Sync now");
 
     expect(listEvents).toHaveBeenCalledTimes(1);
   });
 
   it("reports a setting that could not be stored", async () => {
     const { connection } = await renderConnectedCalendar();
-    jest.spyOn(connection, "runAsync").mockRejectedValueOnce(new Error("disk is full"));
+    failNextWrite(connection);
 
     await toggleSwitch(/^Auto-sync/);
 

@@ -20,6 +20,16 @@ export function pressButton(name) {
   return pressElement("button", name);
 }
 
+/** Presses twice in one `act`, so that no render can disable the button between the presses. */
+export async function doubleTapButton(name) {
+  const button = screen.getByRole("button", { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime();
+}
+
 export function selectOption(name) {
   return pressElement("radio", name);
 }
@@ -59,4 +69,15 @@ export async function swipeRowLeft(itemLabel) {
 export async function deleteRow(itemLabel) {
   await swipeRowLeft(itemLabel);
   await pressButton(`Delete ${itemLabel}`);
+}
+
+export async function setOnline({ networkStatus }, isOnline) {
+  await act(async () => networkStatus.setOnline(isOnline));
+  await advanceTime();
+}
+
+/** Leaves the screen that shows `text`, through the native event that dispatches a preventable pop. */
+export async function navigateBackFrom(text) {
+  fireEvent(screen.getByText(text), "nativeDismissCancelled", { nativeEvent: { dismissCount: 1 } });
+  await advanceTime();
 }

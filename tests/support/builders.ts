@@ -42,6 +42,10 @@ export function buildDuty(overrides = {}) {
   };
 }
 
+export function buildDuties(dates) {
+  return dates.map((startDate) => buildDuty({ startDate }));
+}
+
 export function buildLeave(overrides = {}) {
   return buildDuty({
     kind: "leave",
@@ -93,6 +97,28 @@ export function buildRecord(overrides = {}) {
     entryTypes: BUILT_IN_ENTRY_TYPES,
     entries: [],
     notes: [],
+    ...overrides,
+  };
+}
+
+export function buildBackupMeta(overrides = {}) {
+  return {
+    fileId: "file-1",
+    createdAt: "2027-03-01T08:00:00.000Z",
+    sizeBytes: 14,
+    schemaVersion: 1,
+    ...overrides,
+  };
+}
+
+export function buildNotification(overrides = {}) {
+  return {
+    id: "first",
+    title: "Duty tomorrow: Guard",
+    body: "Sun 10 Jan",
+    triggerAt: new Date("2027-01-09T20:00"),
+    entryId: "duty-1",
+    channelId: "duties",
     ...overrides,
   };
 }

@@ -1,5 +1,4 @@
-import { act } from "@testing-library/react-native";
-import { advanceTime, openTab, pressButton, selectOption } from "./actions";
+import { openTab, pressButton, selectOption } from "./actions";
 import { buildRecord } from "./builders";
 import { renderApp } from "./render-app";
 
@@ -18,10 +17,6 @@ export async function renderCalendarSync(entries = [], services = {}) {
     ...app,
     queueFailure: networkStatus.queueFailure,
     getEvents: (calendarId = "personal") => calendarClient.getLiveEvents(calendarId),
-    async setOnline(isOnline) {
-      await act(async () => networkStatus.setOnline(isOnline));
-      await advanceTime();
-    },
   };
 }
 

@@ -22,3 +22,11 @@ export async function createTestDatabase(record = null, connection = openTestCon
   }
   return database;
 }
+
+export function failNextWrite(connection) {
+  jest.spyOn(connection, "runAsync").mockRejectedValueOnce(new Error("database or disk is full"));
+}
+
+export function failAllWrites(connection) {
+  return connection.execAsync("PRAGMA query_only = ON");
+}

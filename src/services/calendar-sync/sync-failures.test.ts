@@ -1,4 +1,5 @@
 import { createSyncFixture } from "@tests/support/sync-fixture";
+import { failNextWrite } from "@tests/support/test-database";
 
 let fixture;
 
@@ -132,7 +133,7 @@ describe("a failed database write", () => {
   it("prevents the insert of an event whose id is not stored", async () => {
     await fixture.runSync();
     await fixture.addEntry();
-    jest.spyOn(fixture.database, "runAsync").mockRejectedValueOnce(new Error("disk is full"));
+    failNextWrite(fixture.database);
 
     await fixture.runSync();
 

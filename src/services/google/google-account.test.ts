@@ -2,15 +2,11 @@ import { listBackupMeta, replaceBackupMeta } from "@/db/backup-meta-repository";
 import { getSyncConfig, updateSyncConfig } from "@/db/sync-config-repository";
 import { createTaskQueue } from "@/lib/task-queue";
 import { createFakeGoogleServices } from "@dev/fakes/google";
+import { buildBackupMeta } from "@tests/support/builders";
 import { createTestDatabase } from "@tests/support/test-database";
 import { loadGoogleAccount, signInToGoogle, signOutOfGoogle } from "./google-account";
 
-const BACKUP_META = {
-  fileId: "file-1",
-  createdAt: "2027-03-01T08:00:00.000Z",
-  sizeBytes: 14,
-  schemaVersion: 1,
-};
+const BACKUP_META = buildBackupMeta();
 
 /** The database holds a calendar and a backup list of `googleAccountEmail`; no token is stored. */
 async function createServices(googleAccountEmail = "conscript@example.com") {

@@ -1,3 +1,4 @@
+import { buildBackupMeta } from "@tests/support/builders";
 import {
   createEmptyResponse,
   createErrorResponse,
@@ -17,12 +18,7 @@ const DRIVE_FILE = {
   size: "14",
   appProperties: { schemaVersion: "1" },
 };
-const BACKUP_META = {
-  fileId: "file-1",
-  createdAt: "2027-03-01T08:00:00.000Z",
-  sizeBytes: 14,
-  schemaVersion: 1,
-};
+const BACKUP_META = buildBackupMeta();
 
 const client = createHttpBackupClient(async () => ({ value: "access-1" }));
 

@@ -57,13 +57,20 @@ describe("listCalendars", () => {
 });
 
 describe("createCalendar", () => {
-  it("posts the name and returns the new calendar", async () => {
+  it("posts the name", async () => {
     const requests = mockFetch(createJsonResponse({ id: "a", summary: "Θητεία" }));
 
-    expect(await client.createCalendar("Θητεία")).toEqual({ id: "a", name: "Θητεία" });
+    await client.createCalendar("Θητεία");
+
     expect(requests).toMatchObject([
       { method: "POST", url: `${API_URL}/calendars`, body: '{"summary":"Θητεία"}' },
     ]);
+  });
+
+  it("returns the new calendar", async () => {
+    mockFetch(createJsonResponse({ id: "a", summary: "Θητεία" }));
+
+    expect(await client.createCalendar("Θητεία")).toEqual({ id: "a", name: "Θητεία" });
   });
 });
 

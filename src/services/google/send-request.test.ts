@@ -20,14 +20,20 @@ function sendTestRequest(fields = {}) {
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 
 describe("sendRequest", () => {
-  it("sends the bearer token and no cookies", async () => {
+  it("sends the bearer token", async () => {
     const requests = mockFetch(createEmptyResponse());
 
     await sendTestRequest();
 
-    expect(requests).toMatchObject([
-      { headers: { Authorization: "Bearer access-1" }, credentials: "omit" },
-    ]);
+    expect(requests).toMatchObject([{ headers: { Authorization: "Bearer access-1" } }]);
+  });
+
+  it("sends no cookies", async () => {
+    const requests = mockFetch(createEmptyResponse());
+
+    await sendTestRequest();
+
+    expect(requests).toMatchObject([{ credentials: "omit" }]);
   });
 
   it("repeats the request with a refreshed token after status 401", async () => {

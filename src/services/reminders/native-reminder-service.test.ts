@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { AppState, Platform } from "react-native";
-import { buildNotification } from "@tests/support/reminder-builders";
+import { buildNotification } from "@tests/support/builders";
 import { nativeReminderService } from "./native-reminder-service";
 
 jest.mock("expo-notifications", () => ({

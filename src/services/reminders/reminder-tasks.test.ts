@@ -1,5 +1,5 @@
 import { createFakeReminderService } from "@dev/fakes/reminders";
-import { buildNotification } from "@tests/support/reminder-builders";
+import { buildNotification } from "@tests/support/builders";
 import { clearReminders, reconcileReminders } from "./reminder-tasks";
 
 const first = buildNotification({ id: "first" });
