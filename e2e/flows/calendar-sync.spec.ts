@@ -1,12 +1,13 @@
 import { readFile } from "node:fs/promises";
 import { expect, test } from "@playwright/test";
 import ICAL from "ical.js";
-import { openTab, pressButton } from "../support/actions";
+import { i18n } from "@/i18n/i18n";
+import { pressButton } from "../support/actions";
+import { openFromMore } from "../support/more-actions";
 
 async function openCalendarSync(page, query = "") {
   await page.goto(`/?${query}`);
-  await openTab(page, "More");
-  await page.getByRole("button", { name: "Calendar sync" }).click();
+  await openFromMore(page, i18n.getFixedT("en"), "app.screens.CalendarSync");
 }
 
 test("a connected calendar is still up to date after a reload", async ({ page }) => {

@@ -1,10 +1,11 @@
 import { expect, test } from "@playwright/test";
-import { fillInput, openTab, pressButton } from "../support/actions";
+import { i18n } from "@/i18n/i18n";
+import { fillInput, pressButton } from "../support/actions";
+import { openFromMore } from "../support/more-actions";
 
 test("a new record can be set up after Delete all data", async ({ page }) => {
   await page.goto("/?scenario=mid-term");
-  await openTab(page, "More");
-  await page.getByRole("button", { name: /^Settings/ }).click();
+  await openFromMore(page, i18n.getFixedT("en"), "app.screens.Settings");
   await pressButton(page, "Delete all data");
   await fillInput(page, "Type DELETE to confirm", "DELETE");
   await pressButton(page, "Delete");

@@ -1,13 +1,9 @@
-import { openTab, pressButton, selectOption } from "../support/actions";
+import { pressButton, pressRow, selectOption } from "../support/actions";
+import { openFromMore } from "../support/more-actions";
 import { defineScreenshot } from "../support/screenshot";
 
-function pressRow(page, title) {
-  return page.getByRole("button", { name: new RegExp(`^${title},`) }).click();
-}
-
 async function openCalendarSync(page, t) {
-  await openTab(page, t("app.tabs.More"));
-  await pressRow(page, t("app.screens.CalendarSync"));
+  await openFromMore(page, t, "app.screens.CalendarSync");
 }
 
 async function signIn(page, t) {

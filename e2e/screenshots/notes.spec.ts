@@ -1,5 +1,5 @@
-import { fillInput, pressButton, swipeLeft } from "../support/actions";
-import { openFromMore, pressRow } from "../support/more-actions";
+import { fillInput, pressButton, pressRow, swipeLeft } from "../support/actions";
+import { openFromMore } from "../support/more-actions";
 import { defineScreenshot } from "../support/screenshot";
 
 function openNotes(page, t) {

@@ -1,15 +1,11 @@
-import { fillInput, openTab, pressButton, selectOption } from "../support/actions";
+import { fillInput, pressButton, pressRow, selectOption } from "../support/actions";
+import { openFromMore } from "../support/more-actions";
 import { defineScreenshot } from "../support/screenshot";
 
 const LONGEST_LABEL = "Θαλαμοφύλακας δεύτερου λόχου, 3ο νούμερο";
 
-function pressRow(page, title) {
-  return page.getByRole("button", { name: new RegExp(`^${title}`) }).click();
-}
-
 async function openSettings(page, t) {
-  await openTab(page, t("app.tabs.More"));
-  await pressRow(page, t("app.screens.Settings"));
+  await openFromMore(page, t, "app.screens.Settings");
 }
 
 async function openEntryTypes(page, t, kind) {

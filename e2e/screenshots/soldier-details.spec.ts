@@ -1,5 +1,5 @@
-import { fillInput, pressButton, selectOption } from "../support/actions";
-import { openFromMore, pressRow } from "../support/more-actions";
+import { fillInput, pressButton, pressRow, selectOption } from "../support/actions";
+import { openFromMore } from "../support/more-actions";
 import { defineScreenshot } from "../support/screenshot";
 
 function openSoldierDetails(page, t) {

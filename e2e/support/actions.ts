@@ -2,6 +2,11 @@ export function pressButton(page, name) {
   return page.getByRole("button", { name, exact: true }).last().click();
 }
 
+/** Presses the row whose accessible name is `title`, alone or followed by its details. */
+export function pressRow(page, title) {
+  return page.getByRole("button", { name: new RegExp(`^${title}(,|$)`) }).click();
+}
+
 export function selectOption(page, name) {
   return page.getByRole("radio", { name, exact: true }).click();
 }

@@ -1,4 +1,4 @@
-import { openTab } from "./actions";
+import { openFromMore } from "./more-actions";
 
 /** Presses the first button whose accessible name starts with `prefix`. */
 export function pressButtonWithPrefix(page, prefix) {
@@ -9,8 +9,7 @@ export function pressButtonWithPrefix(page, prefix) {
 }
 
 export async function openBackup(page, t) {
-  await openTab(page, t("app.tabs.More"));
-  await pressButtonWithPrefix(page, t("app.screens.Backup"));
+  await openFromMore(page, t, "app.screens.Backup");
 }
 
 /** `file` is a path, or an object with `name`, `mimeType` and `buffer`. */

@@ -1,9 +1,4 @@
-import { openTab } from "./actions";
-
-/** Presses the row whose accessible name is `title` followed by its details. */
-export function pressRow(page, title) {
-  return page.getByRole("button", { name: new RegExp(`^${title},`) }).click();
-}
+import { openTab, pressRow } from "./actions";
 
 export async function openFromMore(page, t, titleKey) {
   await openTab(page, t("app.tabs.More"));
