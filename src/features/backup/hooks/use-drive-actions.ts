@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import type { BackupMeta } from "@/domain/backup-meta";
 import { useServices } from "@/hooks/use-services";
+import { formatDateTime } from "@/i18n";
 import { SCHEMA_VERSION } from "@/services/backup/backup-format";
 import { createBackupJson } from "@/services/backup/create-backup";
 import { readDriveBackup } from "@/services/backup/read-backup";
 import { getGoogleErrorCode } from "@/services/google/google-error";
 import { showMessage } from "@/store/snackbar-store";
-import { formatDateTime } from "../format-backup";
 import type { DriveList } from "./use-drive-list";
 import type { RequestRestore } from "./use-restore";
 import type { Task, TaskRunner } from "./use-task-runner";

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/hooks/use-services";
 import { useEntries, useNotes, useOptionalProfile } from "@/hooks/use-stored-data";
+import { formatDateTime } from "@/i18n";
 import type { Backup } from "@/services/backup/backup-format";
-import { formatContents, formatDateTime } from "../format-backup";
+import { formatContents } from "../format-backup";
 
 /** Returns the function that shows the overwrite warning and resolves with the user's answer. */
 export function useRestoreConfirmation(): (backup: Backup) => Promise<boolean> {
