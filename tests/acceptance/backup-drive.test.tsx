@@ -8,7 +8,6 @@ import {
   renderBackup,
   renderSignedInBackup,
 } from "@tests/support/backup-actions";
-import { failAllWrites } from "@tests/support/test-database";
 
 const FIXTURE_DATES = ["Yesterday, 21:40", "31 Dec 2026, 18:05"];
 
@@ -148,7 +147,8 @@ describe("Back up now", () => {
 
   it("succeeds on a phone whose disk is full", async () => {
     const { connection } = await renderSignedInBackup();
-    await failAllWrites(connection);
+    // `failAllWrites` would also refuse the `BEGIN IMMEDIATE` of the backup's read.
+    jest.spyOn(connection, "runAsync").mockRejectedValue(new Error("database or disk is full"));
 
     await pressButton("Back up now");
 
