@@ -1,8 +1,9 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 import { DEFAULT_SETTINGS } from "@/domain/settings";
 import { navigateBackFrom, openTab, pressButton, selectOption } from "@tests/support/actions";
 import { buildBackupJson } from "@tests/support/backup";
-import { pickFile, renderBackup } from "@tests/support/backup-actions";
+import { deferResponse, pickFile, renderBackup } from "@tests/support/backup-actions";
 import { buildDuty, buildRecord } from "@tests/support/builders";
 import { renderApp } from "@tests/support/render-app";
 import { openSettings } from "@tests/support/settings-actions";
@@ -47,8 +48,11 @@ describe("a restore that changes the language", () => {
     const { services } = await renderBackup();
     const settings = { ...DEFAULT_SETTINGS, language: "el" };
     await pickFile(services, buildBackupJson({ settings }));
+    // On a phone, the new language renders before the write of the settings resolves.
+    const finishSettingsWrite = deferResponse(AsyncStorage, "setItem");
 
     await pressButton("Restore");
+    await finishSettingsWrite();
 
     expect(screen.getByText(/Παρ 8 Ιαν/)).toBeOnTheScreen();
   });
