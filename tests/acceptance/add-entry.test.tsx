@@ -171,12 +171,22 @@ describe("custom type", () => {
     expect(screen.getByRole("radio", { name: "Barracks watch" })).toBeChecked();
   });
 
-  it("cannot repeat an existing label", async () => {
+  it.each([" GUÁRD ", "Σκοπιά"])("cannot repeat the label Guard as %j", async (label) => {
     await openEntryForm();
     await pressButton("New");
 
-    await fillInput("Name", " GUÁRD ");
+    await fillInput("Name", label);
 
     expect(screen.getByText("There is already a type with this name.")).toBeOnTheScreen();
+  });
+});
+
+describe("date shortcuts", () => {
+  it("omit a date before enlistment", async () => {
+    await renderApp({ now: "2026-12-31T09:00" });
+
+    await pressButton("Add entry");
+
+    expect(screen.queryByRole("radio", { name: "Today" })).toBeNull();
   });
 });

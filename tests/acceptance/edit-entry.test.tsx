@@ -6,6 +6,7 @@ import {
   pickValue,
   pressButton,
   selectOption,
+  toggleSwitch,
 } from "@tests/support/actions";
 import { buildDuty, buildPenalty, buildRecord } from "@tests/support/builders";
 import { renderApp } from "@tests/support/render-app";
@@ -31,6 +32,16 @@ describe("editing", () => {
     await openEntry(buildDuty({ syncToCalendar: true }));
 
     await selectOption("Penalty");
+
+    expect(screen.getByRole("switch", { name: "Sync to calendar" })).not.toBeChecked();
+  });
+
+  it("keeps sync off across changes of kind once the user has turned it off", async () => {
+    await openEntry(buildDuty({ syncToCalendar: true }));
+    await toggleSwitch("Sync to calendar");
+
+    await selectOption("Leave");
+    await selectOption("Duty");
 
     expect(screen.getByRole("switch", { name: "Sync to calendar" })).not.toBeChecked();
   });

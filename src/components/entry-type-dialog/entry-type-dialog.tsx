@@ -6,6 +6,7 @@ import {
   ENTRY_TYPE_COLORS,
   type EntryTypeInput,
 } from "@/domain/entry-type";
+import { LANGUAGES } from "@/domain/settings";
 import { useDraftForm } from "@/hooks/use-draft-form";
 import { useEntryTypes } from "@/hooks/use-stored-data";
 import { formatTypeLabel } from "@/i18n";
@@ -41,10 +42,13 @@ export function EntryTypeDialog({
   onDismiss,
   footer,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const otherLabels = useEntryTypes()
     .filter((entryType) => entryType.kind === kind)
-    .map((entryType) => formatTypeLabel(t, entryType))
+    // A label must also differ from the built-in labels of the other language.
+    .flatMap((entryType) =>
+      LANGUAGES.map((code) => formatTypeLabel(i18n.getFixedT(code), entryType)),
+    )
     .filter((existingLabel) => existingLabel !== label);
   const form = useDraftForm({
     schema: z.object({

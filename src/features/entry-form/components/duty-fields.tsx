@@ -4,6 +4,7 @@ import { Chip, ChipGroup, DateField, FieldError, FieldRow } from "@/components/u
 import { addDaysToIsoDate, type IsoDate } from "@/domain/dates";
 import { changeStartDate, toggleRosterDate } from "@/domain/entry-draft";
 import { useToday } from "@/hooks/use-clock";
+import { useProfile } from "@/hooks/use-stored-data";
 import { formatDaysUntil } from "@/i18n";
 import type { EntryForm } from "../hooks/use-entry-form";
 import { DurationField } from "./duration-field";
@@ -15,11 +16,13 @@ type Props = { form: EntryForm };
 function DateShortcuts({ form: { draft, editedEntry, updateDraft } }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const { enlistDate } = useProfile();
+  const dates = [today, addDaysToIsoDate(today, 1)].filter((date) => date >= enlistDate);
   const isRoster = draft.rosterDates !== null;
 
   return (
     <ChipGroup accessibilityLabel={t("entryForm.dateShortcuts")}>
-      {[today, addDaysToIsoDate(today, 1)].map((date) => (
+      {dates.map((date) => (
         <Chip
           key={date}
           label={formatDaysUntil(t, date, today)}

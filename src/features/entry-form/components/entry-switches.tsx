@@ -41,7 +41,7 @@ export function EntrySwitches({ form }: Props): ReactNode {
         title={t("entryForm.sync.label")}
         subtitle={calendarName ?? t("entryForm.sync.notConnected")}
         isOn={form.draft.syncToCalendar}
-        onChange={(syncToCalendar) => form.updateDraft({ syncToCalendar })}
+        onChange={form.selectSync}
       />
     </ListCard>
   );

@@ -22,6 +22,7 @@ export type EntryForm = DraftForm<EntryDraft> & {
   /** The entries that a save would store; `null` while the draft is invalid. */
   inputs: EntryInput[] | null;
   selectKind: (kind: EntryKind) => void;
+  selectSync: (syncToCalendar: boolean) => void;
 };
 
 export function useEntryForm(params: StackRoutes["EntryForm"]): EntryForm {
@@ -58,6 +59,9 @@ export function useEntryForm(params: StackRoutes["EntryForm"]): EntryForm {
   const [initialDraft] = useState(createInitialDraft);
   const form = useDraftForm({ schema, initialDraft, saveOutput: saveInputs });
 
+  // Once the user has turned sync off, no change of kind may turn it on again.
+  const [isSyncDeclined, setIsSyncDeclined] = useState(sourceEntry?.syncToCalendar === false);
+
   function selectKind(kind: EntryKind): void {
     if (kind === form.draft.kind) {
       return;
@@ -65,7 +69,12 @@ export function useEntryForm(params: StackRoutes["EntryForm"]): EntryForm {
     // Returning to the kind with which the form opened restores that kind's initial choices.
     const { type, syncToCalendar } =
       kind === initialDraft.kind ? initialDraft : getKindDefaults(kind, defaultsSource);
-    form.updateDraft({ kind, type, syncToCalendar });
+    form.updateDraft({ kind, type, syncToCalendar: syncToCalendar && !isSyncDeclined });
+  }
+
+  function selectSync(syncToCalendar: boolean): void {
+    setIsSyncDeclined(!syncToCalendar);
+    form.updateDraft({ syncToCalendar });
   }
 
   return {
@@ -74,5 +83,6 @@ export function useEntryForm(params: StackRoutes["EntryForm"]): EntryForm {
     otherEntries,
     inputs: schema.safeParse(form.draft).data ?? null,
     selectKind,
+    selectSync,
   };
 }
