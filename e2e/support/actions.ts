@@ -1,3 +1,5 @@
+const SWIPE_DISTANCE = 120;
+
 export function pressButton(page, name) {
   return page.getByRole("button", { name, exact: true }).last().click();
 }
@@ -24,6 +26,6 @@ export async function swipeLeft(page, locator) {
   const { x, y, width, height } = await locator.boundingBox();
   await page.mouse.move(x + width * 0.8, y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(x + width * 0.2, y + height / 2, { steps: 12 });
+  await page.mouse.move(x + width * 0.8 - SWIPE_DISTANCE, y + height / 2, { steps: 12 });
   await page.mouse.up();
 }

@@ -16,6 +16,7 @@ type Props = {
 };
 
 const BUTTON_WIDTH = 88;
+const FULL_SWIPE_DISTANCE = 180;
 const ACTIVATION_DISTANCE = 12;
 const SNAP_ANIMATION = { duration: 160 };
 
@@ -24,22 +25,24 @@ function DeleteButton({ itemLabel, onDelete }: Pick<Props, "itemLabel" | "onDele
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={t("common.deleteItem", { item: itemLabel })}
-      onPress={onDelete}
-      style={styles.button}
-    >
-      <Icon name="trash" color={colors.onBrand} />
-      <AppText variant="label" color={colors.onBrand} maxFontSizeMultiplier={1.3}>
-        {t("common.delete")}
-      </AppText>
-    </Touchable>
+    <View style={styles.background}>
+      <Touchable
+        aria-label={t("common.deleteItem", { item: itemLabel })}
+        onPress={onDelete}
+        style={styles.button}
+      >
+        <Icon name="trash" color={colors.onBrand} />
+        <AppText variant="label" color={colors.onBrand} maxFontSizeMultiplier={1.3}>
+          {t("common.delete")}
+        </AppText>
+      </Touchable>
+    </View>
   );
 }
 
 /**
- * Reveals a Delete button when its content is swiped to the left. `ReanimatedSwipeable` mounts six
- * animated views and two gestures for each row, which makes a list slow to open.
+ * A short swipe to the left reveals a Delete button, and a long one deletes. `ReanimatedSwipeable`
+ * mounts six animated views and two gestures for each row, which makes a list slow to open.
  */
 export function SwipeToDelete({ itemId, itemLabel, onDelete, children }: Props): ReactNode {
   const offset = useSharedValue(0);
@@ -75,10 +78,13 @@ export function SwipeToDelete({ itemId, itemLabel, onDelete, children }: Props):
     })
     .onChange(({ changeX }) => {
       "worklet";
-      offset.set(Math.min(0, Math.max(-BUTTON_WIDTH, offset.get() + changeX)));
+      offset.set(Math.min(0, offset.get() + changeX));
     })
-    .onEnd(({ translationX }) => {
+    .onEnd(({ translationX }, isCompleted) => {
       "worklet";
+      if (isCompleted && translationX < -FULL_SWIPE_DISTANCE) {
+        scheduleOnRN(onDelete);
+      }
       if (translationX < 0) {
         offset.set(withTiming(-BUTTON_WIDTH, SNAP_ANIMATION));
       } else {
@@ -102,14 +108,10 @@ export function SwipeToDelete({ itemId, itemLabel, onDelete, children }: Props):
 }
 
 const useStyles = createStyleHook(({ tones }) => ({
-  button: {
-    position: "absolute",
-    top: 0,
-    right: 0,
-    bottom: 0,
-    width: BUTTON_WIDTH,
-    alignItems: "center",
-    justifyContent: "center",
+  background: {
+    ...StyleSheet.absoluteFill,
+    alignItems: "flex-end",
     backgroundColor: tones.red.foreground,
   },
+  button: { flex: 1, width: BUTTON_WIDTH, alignItems: "center", justifyContent: "center" },
 }));

@@ -7,6 +7,7 @@ import {
   openTab,
   pressButton,
   selectOption,
+  swipeRowLeft,
 } from "@tests/support/actions";
 import { buildDuty, buildLeave, buildPenalty, buildRecord } from "@tests/support/builders";
 import { renderApp } from "@tests/support/render-app";
@@ -68,6 +69,14 @@ describe("acceptance check 6: filter", () => {
 });
 
 describe("deletion", () => {
+  it("needs no tap after a long swipe", async () => {
+    await openLog([buildDuty(), buildLeave()]);
+
+    await swipeRowLeft("Guard", 250);
+
+    expect(getRows()).toHaveLength(1);
+  });
+
   it("withdraws Undo after 5 seconds", async () => {
     await deleteExtendingPenalty();
 
@@ -111,6 +120,18 @@ describe("search", () => {
     await fillInput("Search type or note", "%");
 
     expect(screen.getByText("Nothing found")).toBeOnTheScreen();
+  });
+});
+
+describe("adding from the log", () => {
+  it("shows a new entry that the filter would hide", async () => {
+    await openLog([]);
+    await selectOption("Penalty");
+
+    await pressButton("New entry");
+    await pressButton("Save");
+
+    expect(getRows()).toHaveLength(1);
   });
 });
 

@@ -59,9 +59,9 @@ export function getCountdownLabel() {
   return screen.getByRole("progressbar").props["aria-label"];
 }
 
-export async function swipeRowLeft(itemLabel) {
+export async function swipeRowLeft(itemLabel, distance = 100) {
   await act(async () =>
-    fireGestureHandler(getByGestureTestId(`swipe-${itemLabel}`), [{ translationX: -100 }]),
+    fireGestureHandler(getByGestureTestId(`swipe-${itemLabel}`), [{ translationX: -distance }]),
   );
   await advanceTime();
 }

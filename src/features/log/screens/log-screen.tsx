@@ -28,6 +28,9 @@ export function LogScreen(): ReactNode {
   const deferredQuery = useDeferredValue(query);
 
   function openEntryForm(): void {
+    // A filter could hide the entry once it is saved.
+    setQuery("");
+    setKindFilter("all");
     navigation.navigate("EntryForm", { mode: "create" });
   }
 
