@@ -81,8 +81,14 @@ describe("toProfileDraft", () => {
     expect(changeEnlistDate(toProfileDraft(nineMonthProfile), "2027-05-20").termDays).toBe("276");
   });
 
-  it("keeps stored termDays when the branch changes", () => {
-    expect(changeBranch(toProfileDraft(nineMonthProfile), "navy").termDays).toBe("273");
+  it.each([
+    [273, "365"],
+    [270, "270"],
+    [181, "181"],
+  ])("turns stored Army termDays %i into %s for the Navy", (termDays, expected) => {
+    const storedDraft = toProfileDraft({ ...nineMonthProfile, termDays });
+
+    expect(changeBranch(storedDraft, "navy").termDays).toBe(expected);
   });
 
   it("keeps custom termDays after passing through a date on which they equal a preset", () => {

@@ -156,7 +156,8 @@ export function createProfileDraft(today: IsoDate): ProfileDraft {
 
 /**
  * Returns the draft that edits a stored profile. No other field prefills its allowance. Its
- * `termDays` follows the enlistment date only if it equals a preset, and never follows the branch.
+ * `termDays` follows the enlistment date if it equals a preset, and the branch if it equals that
+ * branch's default.
  */
 export function toProfileDraft(profile: ProfileInput): ProfileDraft {
   const draft: ProfileDraft = {
@@ -171,5 +172,10 @@ export function toProfileDraft(profile: ProfileInput): ProfileDraft {
     unit: profile.unit ?? "",
     serviceNumber: profile.serviceNumber ?? "",
   };
-  return findDraftPreset(draft) === null ? draft : { ...draft, termSource: "preset" };
+  const monthCount = findDraftPreset(draft);
+  if (monthCount === null) {
+    return draft;
+  }
+  const isBranchDefault = monthCount === BRANCH_MONTH_COUNTS[profile.branch];
+  return { ...draft, termSource: isBranchDefault ? "branch" : "preset" };
 }
