@@ -37,6 +37,12 @@ describe("reviewed period", () => {
     });
   });
 
+  it("counts only the days already taken of an ongoing leave", () => {
+    const leave = buildLeave({ startDate: "2027-01-18", endDate: "2027-01-22", days: 5 });
+
+    expect(getTermReview(buildProfile(), [leave], "2027-01-19").summary.leaveDays).toBe(2);
+  });
+
   it("includes the days that a penalty adds", () => {
     const entries = [buildPenalty({ extendsTerm: true }), buildDuty({ startDate: "2027-10-02" })];
 

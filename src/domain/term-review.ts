@@ -1,6 +1,7 @@
 import { getEarlierDate, listMonths, toIsoMonth, type IsoDate, type IsoMonth } from "./dates";
 import type { EntryInput, EntryKind } from "./entry";
 import {
+  countDaysThrough,
   getLongestDutyStreak,
   getTotalSummary,
   sumDaysByType,
@@ -63,7 +64,8 @@ function getDutyHighlights(duties: EntryInput[], months: IsoMonth[]): DutyHighli
 
 /**
  * Counts the entries that start from enlistment through the end date, or through `today` for an
- * unfinished term. `today` must not precede `term.enlistDate`.
+ * unfinished term. An ongoing leave counts through `today`, which must not precede
+ * `term.enlistDate`.
  */
 export function getTermReview(term: Term, entries: EntryInput[], today: IsoDate): TermReview {
   const termProgress = getTermProgress(term, entries, today);
@@ -73,7 +75,9 @@ export function getTermReview(term: Term, entries: EntryInput[], today: IsoDate)
     (entry) => entry.startDate >= startDate && entry.startDate <= lastDate,
   );
   const duties = reviewedEntries.filter((entry) => entry.kind === "duty");
-  const leaves = reviewedEntries.filter((entry) => entry.kind === "leave");
+  const leaves = reviewedEntries
+    .filter((entry) => entry.kind === "leave")
+    .map((leave) => ({ ...leave, days: countDaysThrough(leave, today) }));
   const penalties = reviewedEntries.filter((entry) => entry.kind === "penalty");
 
   return {
@@ -81,7 +85,7 @@ export function getTermReview(term: Term, entries: EntryInput[], today: IsoDate)
     startDate,
     lastDate,
     termProgress,
-    summary: getTotalSummary(reviewedEntries),
+    summary: getTotalSummary([...duties, ...leaves, ...penalties]),
     typeTotals: {
       duty: sumDaysByType(duties),
       leave: sumDaysByType(leaves),
