@@ -23,7 +23,7 @@ test("a saved backup file replaces another record", async ({ page }) => {
 test("a fixture backup in the fake Drive restores at first run", async ({ page }) => {
   await page.goto("/");
   await pressButton(page, "Accept");
-  await pressButton(page, "Restore from Drive");
+  await pressButton(page, "Restore from Drive or a file");
   await pressButton(page, "Sign in with Google");
 
   await pressButton(page, "Restore backup, Yesterday, 21:40");

@@ -7,11 +7,13 @@ import { getCountdownLabel, pressButton } from "@tests/support/actions";
 import { buildBackupJson, VERSION_1_JSON } from "@tests/support/backup";
 import {
   deferResponse,
+  openBackup,
   openBackupAtFirstRun,
   pickFile,
   renderBackup,
 } from "@tests/support/backup-actions";
 import { buildDuty, buildNote, buildRecord } from "@tests/support/builders";
+import { renderConnectedCalendar } from "@tests/support/calendar-sync";
 import { renderApp } from "@tests/support/render-app";
 import { failNextWrite } from "@tests/support/test-database";
 
@@ -135,5 +137,17 @@ describe("restoring from a file", () => {
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(await getServiceRecord(database)).toEqual(RECORD);
+  });
+});
+
+describe("the overwrite warning", () => {
+  it("mentions a connected calendar", async () => {
+    const { services, restartApp } = await renderConnectedCalendar();
+    await restartApp();
+    await openBackup();
+
+    await pickFile(services, VERSION_1_JSON);
+
+    expect(screen.getByText(/Your Google calendar will follow the backup/)).toBeOnTheScreen();
   });
 });

@@ -9,7 +9,7 @@ export async function openBackup() {
 
 export async function openBackupAtFirstRun() {
   await pressButton("Accept");
-  await pressButton("Restore from Drive");
+  await pressButton("Restore from Drive or a file");
 }
 
 export async function renderBackup(options) {
