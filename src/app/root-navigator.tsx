@@ -19,7 +19,6 @@ import { TermOverviewScreen } from "@/features/term-overview";
 import { useOptionalProfile } from "@/hooks/use-stored-data";
 import type { StackRoutes } from "@/navigation/routes";
 import { useTheme } from "@/theme";
-import { renderScreenLayout } from "./language-boundary";
 import { getStackOptions, MODAL_OPTIONS, toNavigationTheme } from "./navigation-options";
 import { TabNavigator } from "./tab-navigator";
 
@@ -92,7 +91,7 @@ export function RootNavigator(): ReactNode {
 
   return (
     <NavigationContainer theme={toNavigationTheme(theme)} onReady={SplashScreen.hide}>
-      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={getStackOptions(theme)}>
+      <Stack.Navigator screenOptions={getStackOptions(theme)}>
         {hasProfile ? recordScreens : setupScreens}
         {/* The key closes Backup when a restore at first run creates the profile. */}
         <Stack.Screen

@@ -10,7 +10,7 @@ import { MoreScreen } from "@/features/more";
 import { StatsScreen } from "@/features/stats";
 import type { TabRoutes } from "@/navigation/routes";
 import { createStyleHook, radius, shadows, spacing, typography, useTheme } from "@/theme";
-import { renderScreenLayout } from "./language-boundary";
+import { usePreloadedTabs } from "./use-preloaded-tabs";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -29,12 +29,13 @@ export function TabNavigator(): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const preloadedTabs = usePreloadedTabs();
 
   return (
     <Tab.Navigator
-      screenLayout={renderScreenLayout}
       screenOptions={({ route }) => ({
         headerShown: false,
+        lazy: !preloadedTabs.includes(route.name),
         title: t(`app.tabs.${route.name}`),
         tabBarAccessibilityLabel: t(`app.tabs.${route.name}`),
         tabBarActiveTintColor: colors.brand,

@@ -94,7 +94,8 @@ describe("a failed sync", () => {
   ])("with %s has the status %j on More", async (code, expected) => {
     await connectWithFailure({ method: "listEvents", code });
 
-    expect(screen.getByText(expected, { includeHiddenElements: true })).toBeOnTheScreen();
+    const rowLabel = `Calendar sync, ${expected}`;
+    expect(screen.getByLabelText(rowLabel, { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it("resumes after a new sign-in", async () => {

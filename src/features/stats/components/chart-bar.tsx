@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import Animated, { css, useReducedMotion } from "react-native-reanimated";
@@ -10,15 +11,16 @@ type Props = {
   style: StyleProp<ViewStyle>;
 };
 
-/** Grows from zero when it mounts, and animates each later change of `fraction`. */
+/** Grows from zero when its screen opens, and animates each later change of `fraction`. */
 export function ChartBar({ dimension, fraction, style }: Props): ReactNode {
+  const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   return (
     <Animated.View
       style={[
         style,
         { [dimension]: `${fraction * 100}%` },
-        !isMotionReduced && animations[dimension],
+        isFocused && !isMotionReduced && animations[dimension],
       ]}
     />
   );
