@@ -41,7 +41,7 @@ export function ConnectedCalendar({ access }: Props): ReactNode {
 
   return (
     <>
-      <SyncNotice errorCode={errorCode} failedEntryCount={summary.counts.error} />
+      {!isBusy && <SyncNotice errorCode={errorCode} failedEntryCount={summary.counts.error} />}
       <SyncStatusCard summary={summary} isSyncing={isBusy} />
       {isSignInRequired && !isBusy ? (
         <GoogleSignInButton access={access} onSignedIn={syncNow} />

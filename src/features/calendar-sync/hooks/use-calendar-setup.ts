@@ -34,8 +34,9 @@ export function useCalendarSetup(): CalendarSetup {
   const mutation = useMutation({
     async mutationFn(choice: CalendarChoice) {
       await connectCalendar(services, choice);
-      await reloadStoredData();
+      // Requested first, so that it shares the sync that starts when `autoSync` turns on.
       requestSync();
+      await reloadStoredData();
     },
   });
   const error = mutation.error ?? query.error;
