@@ -38,6 +38,11 @@ const devZone = {
   message: "Production code must not import development code.",
 };
 
+const DATE_FNS_INDEX = {
+  name: "date-fns",
+  message: "Import from date-fns/<function>: Metro bundles every export of the index.",
+};
+
 const HERMES_MESSAGE = "Hermes does not implement this API.";
 const PROPERTIES_MISSING_IN_HERMES = [
   { property: "toSorted" },
@@ -74,6 +79,7 @@ module.exports = defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones: [...layerZones, ...featureZones, devZone] }],
+      "no-restricted-imports": ["error", { paths: [DATE_FNS_INDEX] }],
       "no-restricted-globals": ["error", { name: "crypto", message: HERMES_MESSAGE }],
       "no-restricted-properties": [
         "error",
@@ -87,6 +93,11 @@ module.exports = defineConfig([
   },
   {
     files: ["src/domain/**"],
-    rules: { "no-restricted-imports": ["error", { patterns: ["react*", "expo*", "@/i18n*"] }] },
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { paths: [DATE_FNS_INDEX], patterns: ["react*", "expo*", "@/i18n*"] },
+      ],
+    },
   },
 ]);

@@ -16,7 +16,7 @@ describe("getEventPeriod", () => {
     expect(getEventPeriod(leave).end).toBe("2027-01-23");
   });
 
-  it("ends a 23:00 duty without a duration 2 hours later, on the next day", () => {
+  it("ends a 23:00 duty in Athens without a duration 2 hours later, on the next day", () => {
     const duty = buildDuty({ startDate: "2027-01-09", startTime: "23:00" });
 
     expect(getEventPeriod(duty)).toEqual({
@@ -30,7 +30,7 @@ describe("getEventPeriod", () => {
     ["an ordinary night", "2027-01-09", "2027-01-10T06:00:00+02:00"],
     ["the night on which summer time starts", "2027-03-27", "2027-03-28T07:00:00+03:00"],
     ["the night on which summer time ends", "2027-10-30", "2027-10-31T05:00:00+02:00"],
-  ])("ends a 22:00 duty after 8 elapsed hours in %s", (_, startDate, expected) => {
+  ])("ends a 22:00 duty in Athens after 8 elapsed hours in %s", (_, startDate, expected) => {
     const duty = buildDuty({ startDate, startTime: "22:00", durationMinutes: 480 });
 
     expect(getEventPeriod(duty).end).toBe(expected);

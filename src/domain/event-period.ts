@@ -1,4 +1,5 @@
-import { addMinutes, formatISO } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
+import { formatISO } from "date-fns/formatISO";
 import { addDaysToIsoDate, toLocalDateTime } from "./dates";
 import { getLastDate, type EntryInput } from "./entry";
 

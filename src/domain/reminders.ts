@@ -1,4 +1,4 @@
-import { subMinutes } from "date-fns";
+import { subMinutes } from "date-fns/subMinutes";
 import { addDaysToIsoDate, toIsoDate, toLocalDateTime, type IsoTime } from "./dates";
 import { compareEntries, type Entry } from "./entry";
 import { listMilestones, type Milestone } from "./milestones";

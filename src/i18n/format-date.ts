@@ -1,4 +1,5 @@
-import { format, parseISO } from "date-fns";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { el } from "date-fns/locale/el";
 import { enGB } from "date-fns/locale/en-GB";
 import type { TFunction } from "i18next";

@@ -1,4 +1,5 @@
-import { parseISO, startOfISOWeek } from "date-fns";
+import { parseISO } from "date-fns/parseISO";
+import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import {
   addDaysToIsoDate,
   countInclusiveDays,

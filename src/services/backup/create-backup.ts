@@ -1,4 +1,4 @@
-import { lightFormat } from "date-fns";
+import { lightFormat } from "date-fns/lightFormat";
 import type { Database } from "@/db/database";
 import { getServiceRecord } from "@/db/service-record-repository";
 import { getSyncConfig } from "@/db/sync-config-repository";

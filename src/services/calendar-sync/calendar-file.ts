@@ -1,4 +1,4 @@
-import { differenceInSeconds } from "date-fns";
+import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import type { ICalEventData } from "ical-generator";
 import type { Entry } from "@/domain/entry";
 import type { EntryType } from "@/domain/entry-type";

@@ -24,7 +24,7 @@ describe("calendar event", () => {
     });
   });
 
-  it("has the phone's time zone for a timed duty", () => {
+  it("has the phone's time zone for a timed duty in Athens", () => {
     const duty = buildDuty({ startDate: "2027-01-09", startTime: "22:00", durationMinutes: 480 });
 
     expect(createEvent(duty)).toMatchObject({

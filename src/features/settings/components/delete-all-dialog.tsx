@@ -45,8 +45,8 @@ export function DeleteAllDialog({ onClose }: Props): ReactNode {
     >
       <AppText tone="neutral">
         {t("settings.deleteAll.message", {
-          entries: t("settings.deleteAll.entryCount", { count: entryCount }),
-          notes: t("settings.deleteAll.noteCount", { count: noteCount }),
+          entries: t("common.entryCount", { count: entryCount }),
+          notes: t("common.noteCount", { count: noteCount }),
         })}
       </AppText>
       <TextField
