@@ -28,7 +28,7 @@ export type EntryDraft = {
 };
 
 /** The stored state from which a draft takes its default values. */
-type DraftDefaultsSource = { entries: Entry[]; isCalendarConnected: boolean };
+export type DraftDefaultsSource = { entries: Entry[]; isCalendarConnected: boolean };
 
 function findLastCreatedEntry(entries: Entry[], kind: EntryKind): Entry | null {
   let lastCreated: Entry | null = null;

@@ -1,53 +1,27 @@
 import { useState } from "react";
-import { getLaterDate } from "@/domain/dates";
-import type { Entry, EntryInput, EntryKind } from "@/domain/entry";
-import {
-  createEntryDraft,
-  getKindDefaults,
-  toEntryDraft,
-  type EntryDraft,
-} from "@/domain/entry-draft";
-import { createEntryDraftSchema } from "@/domain/entry-draft-schema";
-import { useToday } from "@/hooks/use-clock";
+import type { EntryInput, EntryKind } from "@/domain/entry";
+import { getKindDefaults, type EntryDraft } from "@/domain/entry-draft";
 import { useDraftForm, type DraftForm } from "@/hooks/use-draft-form";
 import { useEntryMutations } from "@/hooks/use-entry-mutations";
-import { useEntries, useProfile, useSyncConfig } from "@/hooks/use-stored-data";
 import type { StackRoutes } from "@/navigation/routes";
+import { useEntryFormContext, type EntryFormContext } from "./use-entry-form-context";
 
-export type EntryForm = DraftForm<EntryDraft> & {
-  /** The stored entry that a save replaces; `null` when the form creates entries. */
-  editedEntry: Entry | null;
-  /** The stored entries except `editedEntry`. */
-  otherEntries: Entry[];
-  /** The entries that a save would store; `null` while the draft is invalid. */
-  inputs: EntryInput[] | null;
-  selectKind: (kind: EntryKind) => void;
-  selectSync: (syncToCalendar: boolean) => void;
-};
+export type EntryForm = DraftForm<EntryDraft> &
+  Pick<EntryFormContext, "editedEntry" | "otherEntries"> & {
+    /** The entries that a save would store; `null` while the draft is invalid. */
+    inputs: EntryInput[] | null;
+    selectKind: (kind: EntryKind) => void;
+    selectSync: (syncToCalendar: boolean) => void;
+  };
 
 export function useEntryForm(params: StackRoutes["EntryForm"]): EntryForm {
-  const { enlistDate } = useProfile();
-  const today = useToday();
-  const isCalendarConnected = useSyncConfig().calendarId !== null;
+  const { editedEntry, otherEntries, defaultsSource, initialDraft, schema } =
+    useEntryFormContext(params);
   const { createEntries, updateEntry } = useEntryMutations();
-  const storedEntries = useEntries();
-  // A snapshot: while the screen closes, the draft must not be compared with its own saved copy.
-  const [entries] = useState(storedEntries);
-
-  const sourceEntry =
-    params.mode === "create" ? null : (entries.find(({ id }) => id === params.entryId) ?? null);
-  const editedEntry = params.mode === "edit" ? sourceEntry : null;
-  const otherEntries = entries.filter((entry) => entry !== editedEntry);
-  const defaultsSource = { entries, isCalendarConnected };
-  const schema = createEntryDraftSchema(enlistDate, otherEntries, editedEntry);
-
-  function createInitialDraft(): EntryDraft {
-    if (sourceEntry) {
-      return toEntryDraft(sourceEntry);
-    }
-    const requestedDate = params.mode === "create" ? params.date : undefined;
-    return createEntryDraft(requestedDate ?? getLaterDate(today, enlistDate), defaultsSource);
-  }
+  // Once the user has turned sync off, no change of kind may turn it on again.
+  const [isSyncDeclined, setIsSyncDeclined] = useState(
+    params.mode !== "create" && !initialDraft.syncToCalendar,
+  );
 
   function saveInputs(inputs: EntryInput[]): Promise<void> {
     const [firstInput] = inputs;
@@ -56,33 +30,24 @@ export function useEntryForm(params: StackRoutes["EntryForm"]): EntryForm {
       : createEntries(inputs);
   }
 
-  const [initialDraft] = useState(createInitialDraft);
   const form = useDraftForm({ schema, initialDraft, saveOutput: saveInputs });
-
-  // Once the user has turned sync off, no change of kind may turn it on again.
-  const [isSyncDeclined, setIsSyncDeclined] = useState(sourceEntry?.syncToCalendar === false);
+  const { draft, updateDraft } = form;
 
   function selectKind(kind: EntryKind): void {
-    if (kind === form.draft.kind) {
+    if (kind === draft.kind) {
       return;
     }
     // Returning to the kind with which the form opened restores that kind's initial choices.
     const { type, syncToCalendar } =
       kind === initialDraft.kind ? initialDraft : getKindDefaults(kind, defaultsSource);
-    form.updateDraft({ kind, type, syncToCalendar: syncToCalendar && !isSyncDeclined });
+    updateDraft({ kind, type, syncToCalendar: syncToCalendar && !isSyncDeclined });
   }
 
   function selectSync(syncToCalendar: boolean): void {
     setIsSyncDeclined(!syncToCalendar);
-    form.updateDraft({ syncToCalendar });
+    updateDraft({ syncToCalendar });
   }
 
-  return {
-    ...form,
-    editedEntry,
-    otherEntries,
-    inputs: schema.safeParse(form.draft).data ?? null,
-    selectKind,
-    selectSync,
-  };
+  const inputs = schema.safeParse(draft).data ?? null;
+  return { ...form, editedEntry, otherEntries, inputs, selectKind, selectSync };
 }
