@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef, useState } from "react";
 import {
   useForm,
@@ -10,6 +9,7 @@ import {
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { formatValidationMessage } from "@/i18n";
+import { createZodResolver } from "@/lib/create-zod-resolver";
 
 export type SaveStatus = "idle" | "saving" | "saved" | "failed";
 
@@ -40,7 +40,7 @@ export function useDraftForm<Draft extends FieldValues, Output>(
   const { schema, initialDraft, confirmSave, saveOutput } = options;
   const form = useForm<Draft, unknown, Output>({
     defaultValues: initialDraft,
-    resolver: zodResolver(schema),
+    resolver: createZodResolver(schema),
   });
   const draft = useWatch({ control: form.control, compute: (values: Draft) => values });
   const { errors, isDirty } = useFormState({ control: form.control });

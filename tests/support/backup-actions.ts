@@ -50,7 +50,7 @@ export function deferResponse(client, method) {
   };
 }
 
-/** Leaves the Backup screen. */
+/** Leaves the Backup or Calendar sync screen. */
 export function navigateBack() {
   return navigateBackFrom("Without Google");
 }
