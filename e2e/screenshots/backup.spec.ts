@@ -53,10 +53,7 @@ defineScreenshot("backup-list-error", `${MID_TERM}&fail=listBackups:timeout`, si
 
 defineScreenshot("backup-drive-full", `${MID_TERM}&fail=uploadBackup:storageFull`, uploadBackup);
 
-defineScreenshot("backup-success", MID_TERM, async (page, t) => {
-  await uploadBackup(page, t);
-  await pressButton(page, t("backup.upload.label"));
-});
+defineScreenshot("backup-success", MID_TERM, uploadBackup);
 
 defineScreenshot("backup-loading", `${MID_TERM}&latency=6000`, async (page, t) => {
   await signIn(page, t);

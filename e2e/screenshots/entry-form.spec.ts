@@ -1,14 +1,20 @@
 import { fillInput, pressButton, selectOption } from "../support/actions";
 import { defineScreenshot } from "../support/screenshot";
 
-function defineFormScreenshot(name, prepareForm = async () => {}) {
+function defineFormScreenshot(name, prepareForm) {
   defineScreenshot(name, "scenario=mid-term", async (page, t) => {
     await pressButton(page, t("entry.add"));
     await prepareForm(page, t);
   });
 }
 
-defineFormScreenshot("entry-duty");
+defineFormScreenshot("entry-duty", async (page, t) => {
+  await selectOption(page, t("entry.builtInTypes.duty-guard"));
+  await page.getByRole("button", { name: t("entryForm.startTime") }).click();
+  await selectOption(page, "02:00");
+  await fillInput(page, t("entryForm.duration.hours.label"), "2");
+  await fillInput(page, t("entryForm.note"), "North gate");
+});
 
 defineFormScreenshot("entry-roster", async (page, t) => {
   await selectOption(page, t("entryForm.severalDays"));

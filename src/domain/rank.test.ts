@@ -1,5 +1,5 @@
 import { BRANCHES } from "./profile";
-import { findRank, listRanks } from "./rank";
+import { findRank, listRanks, translateRankText } from "./rank";
 
 describe("listRanks", () => {
   it.each(BRANCHES)("orders the 18 ranks of %s by grade", (branch) => {
@@ -24,5 +24,14 @@ describe("findRank", () => {
 
   it.each(["", "Seaman", "Lance", "(ΠΖ)"])("finds no Army rank for %j", (text) => {
     expect(findRank("army", text)).toBeNull();
+  });
+});
+
+describe("translateRankText", () => {
+  it.each([
+    ["Private", "Στρατιώτης"],
+    ["Private (ΠΖ)", "Private (ΠΖ)"],
+  ])("shows %j in Greek as %j", (text, expected) => {
+    expect(translateRankText("army", text, "el")).toBe(expected);
   });
 });

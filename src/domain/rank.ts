@@ -72,3 +72,9 @@ export function getRankNames(
     ? { primaryName: localName, secondaryName: name }
     : { primaryName: name, secondaryName: localName };
 }
+
+/** Translates `text` if it is exactly the name of a rank of `branch`. Other text is unchanged. */
+export function translateRankText(branch: Branch, text: string, language: string): string {
+  const rank = listRanks(branch).find(({ name, localName }) => text === name || text === localName);
+  return rank ? getRankNames(rank, language).primaryName : text;
+}

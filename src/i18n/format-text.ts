@@ -19,6 +19,10 @@ export function joinLabelParts(parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(", ");
 }
 
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(" ", "\u00a0");
+}
+
 function isValidationCode(message: string): message is ValidationCode {
   return Object.hasOwn(en.validation, message);
 }

@@ -19,7 +19,7 @@ describe("switching to Greek in Settings", () => {
     ["Home", "Αρχική", /Παρ 8 Ιαν/],
     ["Log", "Ιστορικό", "Τρί 5 Ιαν"],
     ["Calendar", "Ημερολόγιο", "Ιανουάριος 2027"],
-    ["Stats", "Στατιστικά", "Ιανουάριος 2027"],
+    ["Stats", "Σύνοψη", "Ιανουάριος 2027"],
   ])("translates the dates of the mounted %s tab", async (tab, greekTab, expectedDate) => {
     await renderApp({ record: buildRecord({ entries: [buildDuty()] }) });
     await openTab(tab);

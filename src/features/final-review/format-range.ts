@@ -1,11 +1,11 @@
 import type { TFunction } from "i18next";
 import type { IsoDate } from "@/domain/dates";
-import { formatDate } from "@/i18n";
+import { formatDate, preventLineBreaks } from "@/i18n";
 
 /** Returns "14 July 2026 to 14 April 2027", or one date if both are the same. */
 export function formatLongDateRange(t: TFunction, firstDate: IsoDate, lastDate: IsoDate): string {
-  const startDate = formatDate(t, firstDate, "longDayMonthYear");
-  const endDate = formatDate(t, lastDate, "longDayMonthYear");
+  const startDate = preventLineBreaks(formatDate(t, firstDate, "longDayMonthYear"));
+  const endDate = preventLineBreaks(formatDate(t, lastDate, "longDayMonthYear"));
   return startDate === endDate ? startDate : t("finalReview.dateRange", { startDate, endDate });
 }
 

@@ -13,12 +13,13 @@ export const CELL_HEIGHTS: Record<DayState, number> = {
   extension: 12,
 };
 
-export function getCellColors({ colors }: Theme): Record<DayState, string> {
+export function getCellColors({ colors, mode }: Theme): Record<DayState, string> {
   return {
     ...dayCellColors,
     served: colors.brand,
     today: heroColors.gold,
-    remaining: colors.border,
+    // In dark mode, `border` is too close to the card's surface.
+    remaining: mode === "dark" ? `${colors.textSubtle}66` : colors.border,
   };
 }
 

@@ -74,8 +74,8 @@ const useStyles = createStyleHook(({ tones }) => ({
   },
   firstSegment: { borderTopLeftRadius: radius.control, borderBottomLeftRadius: radius.control },
   lastSegment: { borderTopRightRadius: radius.control, borderBottomRightRadius: radius.control },
-  holidayMarker: { position: "absolute", top: -2, left: "50%", marginLeft: 11 },
-  endDateMarker: { position: "absolute", top: -2, right: "50%", marginRight: 12 },
+  holidayMarker: { position: "absolute", top: -4, right: 0 },
+  endDateMarker: { position: "absolute", top: -4, left: 0 },
   markerRow: {
     position: "absolute",
     bottom: 0,

@@ -25,7 +25,7 @@ export function CalendarScreen(): ReactNode {
   const todayButton = toIsoMonth(selectedDate) !== toIsoMonth(today) && (
     <FloatingButton
       size="small"
-      icon="today-outline"
+
       label={t("common.today")}
       onPress={() => setRequestedDate(null)}
     />

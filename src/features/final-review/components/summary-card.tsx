@@ -17,7 +17,7 @@ const LINE_HEIGHT_EM = 1.36;
 const TEXT_STYLES = {
   number: { fontFamily: fonts.extraBold, fontSize: 100, color: heroColors.gold },
   unit: { fontFamily: fonts.extraBold, fontSize: 27, color: heroColors.text },
-  value: { fontFamily: fonts.extraBold, fontSize: 23, color: heroColors.text },
+  value: { fontFamily: fonts.extraBold, fontSize: 21, color: heroColors.text },
   longValue: { fontFamily: fonts.extraBold, fontSize: 15, color: heroColors.text },
   label: { fontFamily: fonts.bold, fontSize: 13, color: heroColors.label },
   appName: { fontFamily: fonts.extraBold, fontSize: 17, color: heroColors.text },

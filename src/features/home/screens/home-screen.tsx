@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SummaryTiles } from "@/components/summary-tiles";
 import {
+  Button,
   FLOATING_BUTTON_CLEARANCE,
   FloatingButton,
   IconButton,
@@ -15,6 +16,7 @@ import { toIsoMonth } from "@/domain/dates";
 import { getMonthlySummary } from "@/domain/stats";
 import { getTermProgress } from "@/domain/term";
 import { useToday } from "@/hooks/use-clock";
+import { useIsCompactLayout } from "@/hooks/use-is-compact-layout";
 import { useEntries, useProfile } from "@/hooks/use-stored-data";
 import { formatDate, joinDetails } from "@/i18n";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
@@ -28,15 +30,14 @@ export function HomeScreen(): ReactNode {
   const profile = useProfile();
   const entries = useEntries();
   const today = useToday();
+  const isCompact = useIsCompactLayout();
   const progress = getTermProgress(profile, entries, today);
 
-  const addButton = (
-    <FloatingButton
-      icon="add"
-      label={t("entry.add")}
-      onPress={() => navigation.navigate("EntryForm", { mode: "create" })}
-    />
-  );
+  const addButtonProps = {
+    icon: "add",
+    label: t("entry.add"),
+    onPress: () => navigation.navigate("EntryForm", { mode: "create" }),
+  } as const;
 
   const overviewButton = (
     <IconButton
@@ -48,7 +49,11 @@ export function HomeScreen(): ReactNode {
   );
 
   return (
-    <Screen hasTopInset floatingButton={addButton}>
+    <Screen
+      hasTopInset // In a compact layout, a floating button would cover the counts.
+      floatingButton={!isCompact && <FloatingButton {...addButtonProps} />}
+      footer={isCompact && <Button {...addButtonProps} />}
+    >
       <TitleBar
         overline={joinDetails([
           t(`profile.branches.${profile.branch}`),
@@ -60,7 +65,7 @@ export function HomeScreen(): ReactNode {
         })}
         trailing={overviewButton}
       />
-      <ScrollContent style={styles.content}>
+      <ScrollContent style={!isCompact && styles.content}>
         {progress.phase === "over" && (
           <TermOverBanner onPress={() => navigation.navigate("FinalReview")} />
         )}

@@ -1,6 +1,6 @@
 import { useDeferredValue, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import {
   Button,
   Chip,
@@ -49,16 +49,24 @@ export function LogScreen(): ReactNode {
       />
       <View style={styles.filters}>
         <SearchInput placeholder={t("log.search")} query={query} onChange={setQuery} />
-        <ChipGroup accessibilityLabel={t("log.filter")}>
-          {KIND_FILTERS.map((filter) => (
-            <Chip
-              key={filter}
-              label={filter === "all" ? t("log.all") : t(`entry.kinds.${filter}`)}
-              isSelected={filter === kindFilter}
-              onPress={() => setKindFilter(filter)}
-            />
-          ))}
-        </ChipGroup>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.chipRow}
+          contentContainerStyle={styles.chipRowContent}
+        >
+          <ChipGroup accessibilityLabel={t("log.filter")}>
+            {KIND_FILTERS.map((filter) => (
+              <Chip
+                key={filter}
+                label={filter === "all" ? t("log.all") : t(`entry.kinds.${filter}`)}
+                isSelected={filter === kindFilter}
+                onPress={() => setKindFilter(filter)}
+              />
+            ))}
+          </ChipGroup>
+        </ScrollView>
       </View>
       {record.entries.length > 0 ? (
         <LogList record={record} kindFilter={kindFilter} query={deferredQuery} />
@@ -78,4 +86,6 @@ export function LogScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.sm, paddingHorizontal: layout.screenMargin, paddingTop: spacing.xs },
+  chipRow: { flexGrow: 0, marginHorizontal: -layout.screenMargin },
+  chipRowContent: { paddingHorizontal: layout.screenMargin },
 });

@@ -2,17 +2,19 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, HeroCard, Icon, Touchable } from "@/components/ui";
+import { translateRankText } from "@/domain/rank";
 import { useProfile } from "@/hooks/use-stored-data";
 import { joinDetails } from "@/i18n";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
 import { heroColors, radius, spacing } from "@/theme";
 
 export function SoldierCard(): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useAppNavigation();
-  const { name, rank, unit } = useProfile();
+  const { branch, name, rank, unit } = useProfile();
+  const rankText = rank && translateRankText(branch, rank, i18n.language);
   const title = t("app.screens.SoldierDetails");
-  const subtitle = joinDetails([name, rank, unit]) || t("more.soldierDetailsHint");
+  const subtitle = joinDetails([name, rankText, unit]) || t("more.soldierDetailsHint");
 
   return (
     <Touchable

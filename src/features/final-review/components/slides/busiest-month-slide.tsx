@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { formatDate } from "@/i18n";
+import { formatDate, preventLineBreaks } from "@/i18n";
 import { MonthColumns } from "../pictures/month-columns";
 import { Slide, type DutySlideProps } from "../slide";
 
 export function BusiestMonthSlide({ review, highlights, entrance }: DutySlideProps): ReactNode {
   const { t } = useTranslation();
   const { monthTotals, busiestMonth } = highlights;
-  const month = formatDate(t, busiestMonth.month, "monthYear");
+  const month = preventLineBreaks(formatDate(t, busiestMonth.month, "monthYear"));
   const percent = Math.floor((busiestMonth.dutyCount * 100) / review.summary.dutyCount);
 
   return (
