@@ -27,6 +27,7 @@ export * from "./picker-input";
 export * from "./radio-indicator";
 export * from "./save-button";
 export * from "./save-failure-notice";
+export * from "./save-footer";
 export * from "./screen";
 export * from "./scroll-content";
 export * from "./search-input";

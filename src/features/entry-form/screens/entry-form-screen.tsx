@@ -1,13 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  FormContent,
-  SaveButton,
-  SaveFailureNotice,
-  Screen,
-  SegmentedControl,
-  TextField,
-} from "@/components/ui";
+import { FormContent, SaveFooter, Screen, SegmentedControl, TextField } from "@/components/ui";
 import { ENTRY_KINDS } from "@/domain/entry";
 import { useFormExit } from "@/hooks/use-form-exit";
 import type { ScreenProps } from "@/navigation/routes";
@@ -27,15 +20,8 @@ export function EntryFormScreen({ route }: ScreenProps<"EntryForm">): ReactNode 
   useFormExit({ isDirty: form.isDirty, isFinished: isDeleted || form.saveStatus === "saved" });
   const { draft, editedEntry } = form;
 
-  const footer = (
-    <>
-      <SaveFailureNotice form={form} />
-      <SaveButton form={form} />
-    </>
-  );
-
   return (
-    <Screen footer={footer}>
+    <Screen footer={<SaveFooter form={form} />}>
       <FormContent>
         <SegmentedControl
           accessibilityLabel={t("entryForm.kind")}

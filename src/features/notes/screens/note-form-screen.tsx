@@ -1,14 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import {
-  FieldError,
-  FormContent,
-  SaveButton,
-  SaveFailureNotice,
-  Screen,
-  TextField,
-} from "@/components/ui";
+import { FieldError, FormContent, SaveFooter, Screen, TextField } from "@/components/ui";
 import { LIMITS } from "@/domain/limits";
 import { noteInputSchema } from "@/domain/note";
 import { useDraftForm } from "@/hooks/use-draft-form";
@@ -39,8 +32,7 @@ export function NoteFormScreen({ route }: ScreenProps<"NoteForm">): ReactNode {
   const footer = (
     <>
       {isBodyTooLong && <FieldError message={bodyError} />}
-      <SaveFailureNotice form={form} />
-      <SaveButton form={form} />
+      <SaveFooter form={form} />
     </>
   );
 

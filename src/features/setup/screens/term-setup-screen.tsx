@@ -3,14 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { EndDatePreview } from "@/components/profile-form/end-date-preview";
 import { TermFields } from "@/components/profile-form/term-fields";
-import {
-  Button,
-  FormContent,
-  SaveButton,
-  SaveFailureNotice,
-  Screen,
-  TitleBar,
-} from "@/components/ui";
+import { Button, FormContent, SaveFooter, Screen, TitleBar } from "@/components/ui";
 import { createProfileDraft, createProfileDraftSchema } from "@/domain/profile-draft";
 import { useToday } from "@/hooks/use-clock";
 import { useDraftForm } from "@/hooks/use-draft-form";
@@ -33,8 +26,7 @@ export function TermSetupScreen({ navigation, route }: ScreenProps<"TermSetup">)
 
   const footer = (
     <>
-      <SaveFailureNotice form={form} />
-      <SaveButton form={form} label={t("setup.start")} />
+      <SaveFooter form={form} label={t("setup.start")} />
       {!isKeyboardVisible && (
         <Button
           variant="secondary"

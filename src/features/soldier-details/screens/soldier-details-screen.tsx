@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { DetailFields } from "@/components/profile-form/detail-fields";
 import { EndDatePreview } from "@/components/profile-form/end-date-preview";
 import { TermFields } from "@/components/profile-form/term-fields";
-import { AppText, FormContent, SaveButton, SaveFailureNotice, Screen } from "@/components/ui";
+import { AppText, FormContent, SaveFooter, Screen } from "@/components/ui";
 import { useFormExit } from "@/hooks/use-form-exit";
 import { spacing } from "@/theme";
 import { useProfileForm } from "../hooks/use-profile-form";
@@ -14,15 +14,8 @@ export function SoldierDetailsScreen(): ReactNode {
   const form = useProfileForm();
   useFormExit({ isDirty: form.isDirty, isFinished: form.saveStatus === "saved" });
 
-  const footer = (
-    <>
-      <SaveFailureNotice form={form} />
-      <SaveButton form={form} />
-    </>
-  );
-
   return (
-    <Screen footer={footer}>
+    <Screen footer={<SaveFooter form={form} />}>
       <FormContent>
         <AppText role="heading" variant="section">
           {t("soldierDetails.sections.personal")}
