@@ -21,7 +21,14 @@ export const browserFileService: FileService = {
 
   async pickTextFile() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    return file ? { sizeBytes: file.size, readText: () => file.text() } : null;
+    if (!file) {
+      return null;
+    }
+    return {
+      sizeBytes: file.size,
+      readText: async () =>
+        new TextDecoder("utf-8", { fatal: true }).decode(await file.arrayBuffer()),
+    };
   },
 
   // A download leaves no cached copy.

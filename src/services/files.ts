@@ -17,7 +17,11 @@ export type SharedFile = {
   content: string;
 };
 
-export type PickedFile = { sizeBytes: number; readText(): Promise<string> };
+export type PickedFile = {
+  sizeBytes: number;
+  /** Rejects with a `TypeError` if the file is not valid UTF-8. */
+  readText(): Promise<string>;
+};
 
 export type FileService = {
   /** Opens the share sheet. It also resolves when the user cancels. */

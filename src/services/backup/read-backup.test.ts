@@ -14,6 +14,23 @@ describe("readBackupFile", () => {
     await expect(readBackupFile(file)).rejects.toMatchObject({ code: "tooLarge" });
     expect(file.readText).not.toHaveBeenCalled();
   });
+
+  it("rejects a file that is not UTF-8 as foreign", async () => {
+    const jpegBytes = Uint8Array.of(0xff, 0xd8, 0xff);
+    const file = {
+      sizeBytes: 3,
+      readText: async () => new TextDecoder("utf-8", { fatal: true }).decode(jpegBytes),
+    };
+
+    await expect(readBackupFile(file)).rejects.toMatchObject({ code: "foreign" });
+  });
+
+  it("rethrows an I/O error", async () => {
+    const error = new Error("disk I/O error");
+    const file = { sizeBytes: 3, readText: () => Promise.reject(error) };
+
+    await expect(readBackupFile(file)).rejects.toBe(error);
+  });
 });
 
 describe("readDriveBackup", () => {
