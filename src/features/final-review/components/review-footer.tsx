@@ -11,14 +11,14 @@ type Props = { playback: Playback; cardRef: RefObject<View | null>; onClose: () 
 
 function ShareButton({ cardRef }: Pick<Props, "cardRef">): ReactNode {
   const { t } = useTranslation();
-  const { status, shareCard } = useShareCard(cardRef);
+  const { isSharing, hasFailed, shareCard } = useShareCard(cardRef);
   return (
     <>
-      {status === "failed" && <Notice severity="error" message={t("finalReview.shareFailed")} />}
+      {hasFailed && <Notice severity="error" message={t("finalReview.shareFailed")} />}
       <Button
         icon="share-outline"
         label={t("finalReview.share")}
-        isBusy={status === "sharing"}
+        isBusy={isSharing}
         onPress={shareCard}
       />
     </>

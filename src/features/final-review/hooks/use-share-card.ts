@@ -4,24 +4,21 @@ import { useExclusiveAction } from "@/hooks/use-exclusive-action";
 import { useServices } from "@/hooks/use-services";
 import { captureCard } from "../capture-card";
 
-type ShareStatus = "idle" | "sharing" | "failed";
-
-type CardSharing = { status: ShareStatus; shareCard: () => Promise<void> };
+type CardSharing = { isSharing: boolean; hasFailed: boolean; shareCard: () => Promise<void> };
 
 export function useShareCard(cardRef: RefObject<View | null>): CardSharing {
   const { files } = useServices();
-  const [status, setStatus] = useState<ShareStatus>("idle");
+  const [hasFailed, setHasFailed] = useState(false);
 
-  const { runAction: shareCard } = useExclusiveAction(async () => {
-    setStatus("sharing");
+  const { isRunning: isSharing, runAction: shareCard } = useExclusiveAction(async () => {
+    setHasFailed(false);
     try {
       const content = await captureCard(cardRef);
       await files.shareFile({ baseName: "reveille-review", format: "png", content });
-      setStatus("idle");
     } catch {
-      setStatus("failed");
+      setHasFailed(true);
     }
   });
 
-  return { status, shareCard };
+  return { isSharing, hasFailed, shareCard };
 }
