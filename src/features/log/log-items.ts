@@ -7,12 +7,11 @@ export type LogItem =
 
 /** Flattens date-ordered `entries` into list items, with a heading before each month. */
 export function buildLogItems(entries: Entry[]): LogItem[] {
-  const months = entries.map((entry) => toIsoMonth(entry.startDate));
   const items: LogItem[] = [];
   entries.forEach((entry, index) => {
     const month = toIsoMonth(entry.startDate);
-    const isFirstOfMonth = months[index - 1] !== month;
-    const isLastOfMonth = months[index + 1] !== month;
+    const isFirstOfMonth = !entries[index - 1]?.startDate.startsWith(month);
+    const isLastOfMonth = !entries[index + 1]?.startDate.startsWith(month);
     if (isFirstOfMonth) {
       items.push({ type: "month", key: month, month });
     }
